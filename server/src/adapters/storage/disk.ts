@@ -1,0 +1,3 @@
+import type { Storage } from '../../core/ports/storage';
+
+export const diskStorage = (folder: string): Storage => ({ folder });

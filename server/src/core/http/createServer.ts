@@ -1,0 +1,43 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { limits } from '@nightlife/contract';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { notFound } from '../refusal';
+import type { Settings } from '../settings';
+import { sendRefusal } from './refusals';
+
+/** Expo's development server gives the web build an origin of its own. */
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+/** Fastify with all that holds for every route. */
+export async function createServer(
+  settings: Settings,
+  logger: FastifyServerOptions['logger'],
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    bodyLimit: limits.jsonBytes,
+    trustProxy: settings.trustedProxies ?? false,
+    frameworkErrors: sendRefusal,
+  });
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler(() => Promise.reject(notFound('route')));
+  acceptEmptyJson(app);
+  await app.register(cors, {
+    origin: LOOPBACK_ORIGIN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await app.register(rateLimit, { global: false });
+  return app;
+}
+
+/** Many clients label a `PUT` or `DELETE` as JSON though it has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
