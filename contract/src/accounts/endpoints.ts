@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { mobileField } from '../fields';
-import { codeField, sentCodeSchema, signUpProfileSchema, userSchema } from './user';
+import {
+  codeField,
+  DEACTIVATION_WORD,
+  newContactSchema,
+  profileChangesSchema,
+  sentCodeSchema,
+  signUpProfileSchema,
+  userSchema,
+} from './user';
 
 export const accountEndpoints = {
   requestCode: endpoint({
@@ -27,4 +35,24 @@ export const accountEndpoints = {
   }),
   signOut: endpoint({ method: 'POST', path: '/auth/sign-out', summary: 'End this sign-in' }),
   getMe: endpoint({ method: 'GET', path: '/me', summary: 'Your account', reply: userSchema }),
+  requestContactCode: endpoint({
+    method: 'POST',
+    path: '/me/code',
+    summary: 'Send a one-time code to a new e-mail address or number',
+    body: newContactSchema,
+    reply: sentCodeSchema,
+  }),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your profile; a new e-mail address or number needs its code',
+    body: profileChangesSchema,
+    reply: userSchema,
+  }),
+  deactivate: endpoint({
+    method: 'POST',
+    path: '/me/deactivate',
+    summary: 'Hide your account now, and erase it after 30 days',
+    body: z.object({ confirm: z.literal(DEACTIVATION_WORD) }),
+  }),
 };

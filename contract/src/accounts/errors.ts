@@ -2,6 +2,7 @@ export const accountErrors = {
   account_suspended: 403,
   profile_required: 409,
   email_taken: 409,
+  mobile_taken: 409,
   account_deactivated: 409,
   code_wrong: 422,
   code_expired: 422,

@@ -1,1 +1,1 @@
-export const teamErrors = {} as const;
+export const teamErrors = { too_many_invitations: 409 } as const;

@@ -1,2 +1,4 @@
 export * from './endpoints';
 export * from './errors';
+export * from './promoter';
+export * from './team';

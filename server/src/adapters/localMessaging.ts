@@ -9,4 +9,10 @@ export interface LocalMessage {
 /** Senders that hand each message to `record` and send nothing. */
 export const localMessaging = (record: (message: LocalMessage) => void): MessagingPorts => ({
   sms: { send: async (message) => record({ channel: 'sms', ...message }) },
+  mail: { send: async ({ to, text }) => record({ channel: 'mail', to, text }) },
+  push: {
+    async send(deviceTokens, { title, text }) {
+      for (const to of deviceTokens) record({ channel: 'push', to, text: `${title}: ${text}` });
+    },
+  },
 });

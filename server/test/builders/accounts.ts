@@ -34,3 +34,8 @@ export async function signUpOrganiser(world, { mobile = nextMobile(), ...profile
   await world.connect().grantOrganiser({ body: { mobile } });
   return signUp(world, { mobile, ...profile });
 }
+
+export const deactivate = (account) => account.api.deactivate({ body: { confirm: 'DEACTIVATE' } });
+
+/** Gives the account with a new token: the old one ended at deactivation. */
+export const reactivate = (world, account) => signIn(world, account.mobile, { reactivate: true });

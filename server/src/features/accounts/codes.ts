@@ -52,6 +52,11 @@ export async function sendCode(
     await lockKey(tx.db, destinationHash);
     const toDestination = eq(oneTimeCodes.destinationHash, destinationHash);
     await requireSendsLeft(tx, toDestination, limits.codesPerHour);
+    if (tx.viewer) {
+      // A signed-in account has five sends in all, however many addresses it tries.
+      await lockKey(tx.db, request.purpose);
+      await requireSendsLeft(tx, eq(oneTimeCodes.purpose, request.purpose), limits.codesPerHour);
+    }
     const fromNetwork = eq(oneTimeCodes.networkHash, networkHash);
     await requireSendsLeft(tx, fromNetwork, limits.codesPerNetworkHour);
     const codeHash = codeHashOf(tx, request, code);

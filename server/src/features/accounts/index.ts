@@ -6,8 +6,10 @@ import { route } from '../../core/http/route';
 import { sweepCodes } from './codes';
 import { claimOrganiserGrant, grantOrganiser, grantOrganiserCommand } from './organisers';
 import { readUser } from './profile';
+import { sendContactCode, updateProfile } from './profileChanges';
 import { endSessions, sweepSessions } from './sessions';
 import { sendSignInCode, signIn } from './signIn';
+import { deactivate, setSuspension, sweepAccounts } from './standing';
 
 const standInRoutes = [
   route(endpoints.grantOrganiser, (ctx, { body }) => grantOrganiser(ctx, body.mobile)),
@@ -21,9 +23,14 @@ export const accountsFeature: Feature = {
     route(endpoints.verifyCode, (ctx, { body }) => signIn(ctx, body)),
     route(endpoints.signOut, (ctx) => endSessions(ctx, eq(sessions.id, ctx.viewer.sessionId))),
     route(endpoints.getMe, (ctx) => readUser(ctx, ctx.viewer.id)),
+    route(endpoints.requestContactCode, (ctx, { body }, { request }) =>
+      sendContactCode(ctx, body, request.ip),
+    ),
+    route(endpoints.updateMe, (ctx, { body }) => updateProfile(ctx, body)),
+    route(endpoints.deactivate, deactivate),
   ],
-  reactions: { mobileClaimed: claimOrganiserGrant },
-  sweeps: [sweepCodes, sweepSessions],
+  reactions: { mobileClaimed: claimOrganiserGrant, suspensionSet: setSuspension },
+  sweeps: [sweepCodes, sweepSessions, sweepAccounts],
   commands: [grantOrganiserCommand],
   start: (runtime) => (runtime.context().settings.mode === 'stand-in' ? standInRoutes : []),
 };

@@ -6,6 +6,7 @@ import type { Context, Viewer } from '../../core/context';
 import { sessions } from '../../core/database/schema';
 import { statement } from '../../core/database/statement';
 import { broadcast } from '../../core/live';
+import { managesAnyHost } from '../../rules/permissions';
 
 const LIFETIME = limits.sessionDays * DAY;
 
@@ -22,7 +23,8 @@ export async function startSession({ db, now }: Context, userId: string): Promis
 
 const findViewer = statement<{ tokenHash: string }, Viewer & { lastUsedMs: number }>(
   ({ tokenHash }) => sql`
-    select u.id, s.id as "sessionId", u.is_organiser as "isOrganiser",
+    select u.id, s.id as "sessionId", 
+      u.is_organiser or ${managesAnyHost(sql`u.id`)} as "isOrganiser",
       date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs"
     from sessions s join users u on u.id = s.user_id
     where s.token_hash = ${tokenHash} and u.status = 'active'`,

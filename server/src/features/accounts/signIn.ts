@@ -4,8 +4,10 @@ import { emit, type Context } from '../../core/context';
 import { users } from '../../core/database/schema';
 import { Refusal } from '../../core/refusal';
 import { redeemCode, sendCode } from './codes';
+import { messages } from './messages';
 import { readUser } from './profile';
 import { startSession } from './sessions';
+import { eraseIfDue, erasureTime, reactivate } from './standing';
 
 type Verification = Received<typeof endpoints.verifyCode>['body'];
 
@@ -15,7 +17,7 @@ export const sendSignInCode = (ctx: Context, mobile: string, networkAddress: str
   sendCode(ctx, {
     ...signInScope(mobile),
     networkAddress,
-    deliver: (code) => ctx.ports.sms.send({ to: mobile, text: `${code} is your Nightlife code.` }),
+    deliver: (code) => ctx.ports.sms.send({ to: mobile, text: messages.signIn(code) }),
   });
 
 async function createAccount(tx: Context, { mobile, profile }: Verification): Promise<string> {
@@ -35,15 +37,26 @@ async function createAccount(tx: Context, { mobile, profile }: Verification): Pr
   return user.id;
 }
 
+/** The account of this number, if it has one that may sign in. */
+async function admitAccount(tx: Context, verification: Verification) {
+  const [user] = await tx.db.select().from(users).where(eq(users.mobile, verification.mobile));
+  if (!user || (user.deactivatedAt && (await eraseIfDue(tx, user.id)))) return undefined;
+  if (user.status === 'suspended') {
+    throw new Refusal('account_suspended', 'This account is suspended.');
+  }
+  if (user.deactivatedAt) {
+    if (!verification.reactivate) {
+      const erasesAt = erasureTime(user.deactivatedAt).toISOString();
+      throw new Refusal('account_deactivated', 'This account is deactivated.', { erasesAt });
+    }
+    await reactivate(tx, user.id);
+  }
+  return user.id;
+}
+
 export const signIn = (ctx: Context, verification: Verification) =>
   redeemCode(ctx, { ...signInScope(verification.mobile), code: verification.code }, async (tx) => {
-    const [known] = await tx.db.select().from(users).where(eq(users.mobile, verification.mobile));
-    if (known?.status === 'suspended') {
-      throw new Refusal('account_suspended', 'This account is suspended.');
-    }
-    if (known?.status === 'deactivated') {
-      throw new Refusal('account_deactivated', 'This account is deactivated.');
-    }
-    const userId = known?.id ?? (await createAccount(tx, verification));
+    const userId =
+      (await admitAccount(tx, verification)) ?? (await createAccount(tx, verification));
     return { token: await startSession(tx, userId), user: await readUser(tx, userId) };
   });

@@ -1,3 +1,5 @@
+import type { NotificationTopic } from '@nightlife/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -12,20 +14,31 @@ import {
 import { instant, primaryId } from './columns';
 import { media } from './media';
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  name: text().notNull(),
-  email: text().notNull().unique(),
-  mobile: text().notNull().unique(),
-  dob: date().notNull(),
-  avatarId: uuid().references((): AnyPgColumn => media.id, { onDelete: 'set null' }),
-  isOrganiser: boolean().notNull().default(false),
-  status: text({ enum: ['active', 'deactivated', 'suspended'] })
-    .notNull()
-    .default('active'),
-  deactivatedAt: instant(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    email: text().notNull().unique(),
+    mobile: text().notNull().unique(),
+    dob: date().notNull(),
+    avatarId: uuid().references((): AnyPgColumn => media.id, { onDelete: 'set null' }),
+    isOrganiser: boolean().notNull().default(false),
+    status: text({ enum: ['active', 'deactivated', 'suspended'] })
+      .notNull()
+      .default('active'),
+    /** Outlasts a suspension, so that lifting one does not reactivate the account. */
+    deactivatedAt: instant(),
+    mutedTopics: text().array().$type<NotificationTopic[]>().notNull().default([]),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index()
+      .on(table.deactivatedAt)
+      .where(sql`deactivated_at is not null`),
+    index().on(table.avatarId),
+  ],
+);
 
 /** A column for a row that is erased with its user. */
 export const ownedByUser = () =>
@@ -60,6 +73,7 @@ export const oneTimeCodes = pgTable(
   (table) => [
     index().on(table.destinationHash, table.id),
     index().on(table.networkHash, table.sentAt),
+    index().on(table.purpose, table.sentAt),
   ],
 );
 

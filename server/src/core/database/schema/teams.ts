@@ -1,5 +1,5 @@
 import type { HostType } from '@nightlife/contract';
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedByUser, users } from './accounts';
 import { instant, primaryId, storedCount } from './columns';
 import { media } from './media';
@@ -18,7 +18,7 @@ export const promoters = pgTable(
     followerCount: storedCount(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index().on(table.avatarId)],
 );
 
 /** Those who accepted an invitation. The owner is on the venue or promoter itself. */
@@ -34,6 +34,26 @@ export const teamMembers = pgTable(
   (table) => [primaryKey({ columns: [table.hostId, table.userId] }), index().on(table.userId)],
 );
 
+export const teamInvitations = pgTable(
+  'team_invitations',
+  {
+    id: primaryId(),
+    hostType: text().$type<HostType>().notNull(),
+    hostId: uuid().notNull(),
+    mobile: text().notNull(),
+    /** Null until the number signs up. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    invitedBy: ownedByUser(),
+    role: text({ enum: ['manager', 'photographer'] }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique().on(table.mobile, table.hostId),
+    index().on(table.hostId),
+    index().on(table.userId),
+  ],
+);
+
 export const promoterApprovals = pgTable(
   'promoter_approvals',
   {
@@ -42,5 +62,8 @@ export const promoterApprovals = pgTable(
       .notNull()
       .references(() => promoters.id),
   },
-  (table) => [primaryKey({ columns: [table.venueId, table.promoterId] })],
+  (table) => [
+    primaryKey({ columns: [table.venueId, table.promoterId] }),
+    index().on(table.promoterId),
+  ],
 );
