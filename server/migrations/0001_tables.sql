@@ -31,6 +31,7 @@ CREATE TABLE "users" (
 	"is_organiser" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"deactivated_at" timestamp (3) with time zone,
+	"muted_topics" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_mobile_unique" UNIQUE("mobile")
@@ -155,6 +156,18 @@ CREATE TABLE "promoters" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "team_invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"host_type" text NOT NULL,
+	"host_id" uuid NOT NULL,
+	"mobile" text NOT NULL,
+	"user_id" uuid,
+	"invited_by" uuid NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "team_invitations_mobile_hostId_unique" UNIQUE("mobile","host_id")
+);
+--> statement-breakpoint
 CREATE TABLE "team_members" (
 	"host_type" text NOT NULL,
 	"host_id" uuid NOT NULL,
@@ -251,6 +264,8 @@ ALTER TABLE "promoter_approvals" ADD CONSTRAINT "promoter_approvals_venue_id_ven
 ALTER TABLE "promoter_approvals" ADD CONSTRAINT "promoter_approvals_promoter_id_promoters_id_fk" FOREIGN KEY ("promoter_id") REFERENCES "public"."promoters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promoters" ADD CONSTRAINT "promoters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promoters" ADD CONSTRAINT "promoters_avatar_id_media_id_fk" FOREIGN KEY ("avatar_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,7 +283,10 @@ ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "venues" ADD CONSTRAINT "venues_cover_id_media_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_codes_destination_hash_id_index" ON "one_time_codes" USING btree ("destination_hash","id");--> statement-breakpoint
 CREATE INDEX "one_time_codes_network_hash_sent_at_index" ON "one_time_codes" USING btree ("network_hash","sent_at");--> statement-breakpoint
+CREATE INDEX "one_time_codes_purpose_sent_at_index" ON "one_time_codes" USING btree ("purpose","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_deactivated_at_index" ON "users" USING btree ("deactivated_at") WHERE deactivated_at is not null;--> statement-breakpoint
+CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "events_venue_id_ends_at_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_promoter_id_ends_at_index" ON "events" USING btree ("promoter_id","ends_at");--> statement-breakpoint
 CREATE INDEX "rsvps_event_id_index" ON "rsvps" USING btree ("event_id");--> statement-breakpoint
@@ -276,7 +294,11 @@ CREATE INDEX "saved_events_event_id_index" ON "saved_events" USING btree ("event
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "promoter_approvals_promoter_id_index" ON "promoter_approvals" USING btree ("promoter_id");--> statement-breakpoint
 CREATE INDEX "promoters_owner_id_index" ON "promoters" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "promoters_avatar_id_index" ON "promoters" USING btree ("avatar_id");--> statement-breakpoint
+CREATE INDEX "team_invitations_host_id_index" ON "team_invitations" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "team_invitations_user_id_index" ON "team_invitations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "scanner_assignments_user_id_index" ON "scanner_assignments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tickets_holder_id_event_id_index" ON "tickets" USING btree ("holder_id","event_id");--> statement-breakpoint
