@@ -1,3 +1,4 @@
+import type { ReportTargetType } from '@nightlife/contract';
 import { index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownedByUser } from './accounts';
 import { instant, primaryId } from './columns';
@@ -16,11 +17,12 @@ export const reports = pgTable(
   {
     id: primaryId(),
     reporterId: ownedByUser(),
-    /** `media` is a gallery item. */
-    targetType: text({ enum: ['post', 'comment', 'media', 'user'] }).notNull(),
+    targetType: text().$type<ReportTargetType>().notNull(),
     targetId: uuid().notNull(),
     reason: text().notNull(),
     createdAt: instant().notNull(),
+    /** Set once the operator has answered. The row stays, to keep the target hidden. */
+    closedAt: instant(),
   },
-  (table) => [unique().on(table.reporterId, table.targetId)],
+  (table) => [unique().on(table.reporterId, table.targetId), index().on(table.targetId)],
 );
