@@ -106,6 +106,11 @@ CREATE TABLE "removed_files" (
 	CONSTRAINT "removed_files_event_id_content_hash_pk" PRIMARY KEY("event_id","content_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "file_removals" (
+	"key" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uploader_id" uuid,
@@ -119,7 +124,16 @@ CREATE TABLE "media" (
 	"content_hash" text NOT NULL,
 	"captured_at" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"use_check_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone,
+	"conversion_tries" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "media_fileKey_unique" UNIQUE("file_key")
+);
+--> statement-breakpoint
+CREATE TABLE "upload_log" (
+	"user_id" uuid NOT NULL,
+	"bytes" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -136,6 +150,7 @@ CREATE TABLE "reports" (
 	"target_id" uuid NOT NULL,
 	"reason" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
 );
 --> statement-breakpoint
@@ -294,6 +309,7 @@ ALTER TABLE "removal_requests" ADD CONSTRAINT "removal_requests_item_id_gallery_
 ALTER TABLE "removal_requests" ADD CONSTRAINT "removal_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_files" ADD CONSTRAINT "removed_files_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_log" ADD CONSTRAINT "upload_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -338,7 +354,14 @@ CREATE INDEX "gallery_items_uploader_id_index" ON "gallery_items" USING btree ("
 CREATE INDEX "hidden_media_item_id_index" ON "hidden_media" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "removal_requests_requester_id_index" ON "removal_requests" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "removal_requests_created_at_index" ON "removal_requests" USING btree ("created_at") WHERE kept_at is null;--> statement-breakpoint
+CREATE INDEX "file_removals_due_at_index" ON "file_removals" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "media_use_check_at_index" ON "media" USING btree ("use_check_at");--> statement-breakpoint
+CREATE INDEX "media_awaiting_conversion" ON "media" USING btree ("created_at") WHERE status = 'processing';--> statement-breakpoint
+CREATE INDEX "upload_log_user_id_created_at_index" ON "upload_log" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "upload_log_created_at_index" ON "upload_log" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "promoter_approvals_promoter_id_index" ON "promoter_approvals" USING btree ("promoter_id");--> statement-breakpoint
