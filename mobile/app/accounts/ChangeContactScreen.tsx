@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui';
+
+export default function ChangeContactScreen() {
+  return <Screen title="ChangeContact" />;
+}

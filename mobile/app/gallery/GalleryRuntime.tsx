@@ -1,0 +1,4 @@
+/** Mounted for as long as someone is signed in. */
+export function GalleryRuntime() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type MediaParams = {
+  BlockedPeople: undefined;
+};

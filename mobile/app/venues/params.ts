@@ -1,0 +1,5 @@
+export type VenuesParams = {
+  Venue: { id: string };
+  VenueEditor: { id?: string } | undefined;
+  VenueInsights: { id: string };
+};

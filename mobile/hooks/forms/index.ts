@@ -1,0 +1,2 @@
+export { useDiscardGuard } from './useDiscardGuard';
+export { showFormError, useZodForm } from './useZodForm';

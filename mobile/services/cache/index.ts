@@ -1,0 +1,2 @@
+export { findEntity, patchEntity, removeEntity, type EntityRef } from './entities';
+export { queryClient } from './queryClient';

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const venueFiltersSlice = createSlice({
+  name: 'venueFilters',
+  initialState: {},
+  reducers: {},
+});
