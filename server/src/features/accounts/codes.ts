@@ -40,6 +40,13 @@ async function requireSendsLeft({ db, now }: Context, sentTo: SQL, limit: number
   throw tooOften('too_many_codes', `At most ${limit} codes are sent an hour.`, { limit, waitMs });
 }
 
+/** A sender's own message may quote the address, so only the kind of fault is logged. */
+function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown';
+  if ('code' in error && typeof error.code === 'string') return error.code;
+  return error.cause ? reasonOf(error.cause) : error.name;
+}
+
 export async function sendCode(
   ctx: Context,
   request: CodeScope & { networkAddress: string; deliver(code: string): Promise<void> },
@@ -71,10 +78,10 @@ export async function sendCode(
   });
   try {
     await request.deliver(code);
-  } catch {
+  } catch (error) {
     // A send that failed is not one of the five.
     await ctx.db.delete(oneTimeCodes).where(eq(oneTimeCodes.id, id));
-    ctx.log.error('A one-time code could not be sent');
+    ctx.log.error({ reason: reasonOf(error) }, 'A one-time code could not be sent');
     throw new Refusal('code_not_sent', 'The code could not be sent. Try again.');
   }
   return { expiresAt: after(ctx.now, LIFETIME).toISOString() };
