@@ -1,2 +1,4 @@
 export * from './endpoints';
 export * from './errors';
+export * from './event';
+export * from './phase';

@@ -1,4 +1,8 @@
-import type { Database } from '../../core/database/database';
 import type { PaymentGateway } from '../../core/ports/payments';
 
-export const localPayments = (db: Database): PaymentGateway => ({ db });
+/** Every payment succeeds and no money moves. */
+export const localPayments = (_db?: unknown): PaymentGateway => ({
+  simulated: true,
+  confirm: ({ orderId }) => Promise.resolve(`local_${orderId}`),
+  refund: () => Promise.resolve(),
+});

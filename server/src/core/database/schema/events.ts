@@ -21,9 +21,15 @@ export const events = pgTable(
     /** `ended` is never stored: it follows from `endsAt`. */
     status: text({ enum: ['draft', 'published', 'cancelled'] }).notNull(),
     rsvpCount: storedCount(),
+    /** The first time, so that followers hear of an event once. */
+    publishedAt: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.venueId, table.endsAt), index().on(table.promoterId, table.endsAt)],
+  (table) => [
+    index().on(table.venueId, table.endsAt),
+    index().on(table.promoterId, table.endsAt),
+    index().on(table.flyerId),
+  ],
 );
 
 export const eventReference = () =>

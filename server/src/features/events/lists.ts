@@ -1,0 +1,125 @@
+import {
+  idField,
+  instantField,
+  nightBounds,
+  nightOf,
+  weekendOf,
+  type Area,
+  type Endpoints,
+  type Page,
+  type Received,
+} from '@nightlife/contract';
+import { and, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import type { ViewerContext } from '../../core/context';
+import { cutPage, decodeCursor } from '../../core/cursor';
+import { isoInstant, selectRows } from '../../core/database/statement';
+import { areaOf, earthPoint } from '../../core/geo';
+import { eventOpen, eventVisible } from '../../rules/visibility/events';
+import { agendaPage } from '../../views/agenda';
+import { readEvents } from '../../views/event';
+
+type Query<Name extends 'listEvents' | 'listSavedEvents' | 'listManagedEvents'> = Received<
+  Endpoints[Name]
+>['query'];
+
+const positionSchema = z.tuple([instantField, idField]);
+
+const withEvents = async (ctx: ViewerContext, page: Page<string>) => ({
+  ...page,
+  items: await readEvents(ctx, page.items),
+});
+
+const ofHosts = ({ venueId, promoterId }: { venueId?: string; promoterId?: string }) =>
+  and(
+    venueId ? sql`events.venue_id = ${venueId}` : undefined,
+    promoterId ? sql`events.promoter_id = ${promoterId}` : undefined,
+  );
+
+function venueWithin(area: Area): SQL {
+  const venue = earthPoint({ lat: sql`venues.lat`, lng: sql`venues.lng` });
+  const metres = sql`${area.radiusKm * 1000}::float8`;
+  return sql`earth_box(${earthPoint(area)}, ${metres}) @> ${venue}
+    and earth_distance(${earthPoint(area)}, ${venue}) <= ${metres}`;
+}
+
+function nightsMeant(when: string, now: Date, timeZone: string) {
+  const tonight = nightOf(now, timeZone);
+  const night = when === 'tonight' ? tonight : when;
+  const { first, last } = when === 'weekend' ? weekendOf(tonight) : { first: night, last: night };
+  return { start: nightBounds(first, timeZone).start, end: nightBounds(last, timeZone).end };
+}
+
+/** Nights are reckoned here for each zone in play, since the database may know other zone names. */
+async function startsOnNights({ db, now }: ViewerContext, when: string, venuesInPlay: SQL) {
+  const zones = await selectRows<{ zone: string }>(
+    db,
+    sql`select distinct time_zone as zone from venues where ${venuesInPlay}`,
+  );
+  const inEachZone = zones.map(({ zone }) => {
+    const { start, end } = nightsMeant(when, now, zone);
+    return sql`(near.time_zone = ${zone} and starts_at >= ${start} and starts_at < ${end})`;
+  });
+  return sql`(${sql.join([sql`false`, ...inEachZone], sql` or `)})`;
+}
+
+async function timeFilter(ctx: ViewerContext, when: string | undefined, venuesInPlay: SQL) {
+  if (when === 'not_ended') return undefined;
+  if (when === 'now') return sql`starts_at <= ${ctx.now}`;
+  const toCome = sql`starts_at > ${ctx.now}`;
+  return when ? and(toCome, await startsOnNights(ctx, when, venuesInPlay)) : toCome;
+}
+
+export async function listEvents(ctx: ViewerContext, query: Query<'listEvents'>) {
+  const { mood, venueId, promoterId, when, cursor, limit } = query;
+  const area = areaOf(query);
+  const last = decodeCursor(cursor, positionSchema);
+  const venuesInPlay = sql`${and(
+    sql`listed`,
+    area ? venueWithin(area) : undefined,
+    venueId ? sql`id = ${venueId}` : undefined,
+    promoterId
+      ? sql`id in (select venue_id from events
+          where promoter_id = ${promoterId} and ${eventOpen(ctx.now)})`
+      : undefined,
+  )}`;
+  const matches = and(
+    eventOpen(ctx.now),
+    ofHosts({ promoterId }),
+    await timeFilter(ctx, when, venuesInPlay),
+    mood?.length ? sql`mood_tags && ${sql.param(mood)}::text[]` : undefined,
+    last && sql`(starts_at, id) > (${last[0]}::timestamptz, ${last[1]}::uuid)`,
+  );
+  // From the area's venues to their events, so the cost does not grow with other cities.
+  const rows = await selectRows<{ id: string; startsAt: string }>(
+    ctx.db,
+    sql`select soonest.id, ${isoInstant(sql`starts_at`)} as "startsAt"
+      from (select id as venue, time_zone from venues where ${venuesInPlay}) near,
+        lateral (select id, starts_at from events where venue_id = near.venue and ${matches}
+          order by starts_at, id limit ${limit + 1}) soonest
+      order by starts_at, soonest.id limit ${limit + 1}`,
+  );
+  const page = cutPage(rows, limit, {
+    positionOf: (row) => [row.startsAt, row.id],
+    toItem: (row) => row.id,
+  });
+  return withEvents(ctx, page);
+}
+
+export async function listSavedEvents(ctx: ViewerContext, query: Query<'listSavedEvents'>) {
+  const saved = sql`id in (select event_id from saved_events where user_id = ${ctx.viewer.id})
+    and ${eventVisible(ctx.viewer.id)}`;
+  return withEvents(ctx, await agendaPage(ctx, saved, query));
+}
+
+export async function listManagedEvents(ctx: ViewerContext, query: Query<'listManagedEvents'>) {
+  const userId = ctx.viewer.id;
+  const teams = sql`array(select id from venues where owner_id = ${userId}
+    union select id from promoters where owner_id = ${userId}
+    union select host_id from team_members where user_id = ${userId})`;
+  const managed = and(
+    sql`(venue_id = any(${teams}) or promoter_id = any(${teams}))`,
+    ofHosts(query),
+  );
+  return withEvents(ctx, await agendaPage(ctx, sql`${managed}`, query));
+}

@@ -1,0 +1,63 @@
+import { limits, priceOrder, type NewOrder } from '@nightlife/contract';
+import { and, eq, lte } from 'drizzle-orm';
+import { after, MINUTE } from '../../core/clock';
+import { inTransaction, type Context, type ViewerContext } from '../../core/context';
+import { orders } from '../../core/database/schema';
+import { onlyRow } from '../../core/database/statement';
+import { notFound } from '../../core/refusal';
+import { lockEvent } from '../../rules/ticketLocks';
+import { fulfil, requireGateway } from './payment';
+import { linesFor, obstacleTo, readOffer, releaseHolds, shiftStock } from './stock';
+import { readOrder } from './wallet';
+
+async function quote(ctx: ViewerContext, { eventId, items }: NewOrder) {
+  const offer = await readOffer(ctx, { eventId, userId: ctx.viewer.id });
+  if (!offer.visible) throw notFound('event');
+  const lines = linesFor(offer, items);
+  const obstacle = obstacleTo(lines, offer, ctx.now, (type) => type.remaining + type.heldByViewer);
+  if (obstacle) throw obstacle;
+  const { feeMinor, totalMinor } = priceOrder(lines);
+  const simulated = totalMinor > 0 && requireGateway(ctx).simulated;
+  return { lines, currency: onlyRow(offer.stock).currency, feeMinor, totalMinor, simulated };
+}
+
+export async function placeOrder(ctx: ViewerContext, wanted: NewOrder) {
+  const { eventId } = wanted;
+  // Most of a rush is turned away here, without queueing for the lock.
+  await quote(ctx, wanted);
+  const orderId = await inTransaction(ctx, async (tx) => {
+    await lockEvent(tx, eventId);
+    await releaseHolds(tx, eventId, tx.viewer.id);
+    const order = onlyRow(
+      await tx.db
+        .insert(orders)
+        .values({
+          ...(await quote(tx, wanted)),
+          userId: tx.viewer.id,
+          eventId,
+          status: 'pending',
+          createdAt: tx.now,
+          expiresAt: after(tx.now, limits.holdMinutes * MINUTE),
+        })
+        .returning(),
+    );
+    await shiftStock(tx, order.lines, { held: 1 });
+    if (order.totalMinor === 0) await fulfil(tx, order, null);
+    return order.id;
+  });
+  return readOrder(ctx, orderId);
+}
+
+/** Only keeps reads short: a lapsed hold counts as released from the moment that it lapses. */
+export async function sweepHolds(ctx: Context) {
+  const lapsed = await ctx.db
+    .selectDistinct({ eventId: orders.eventId })
+    .from(orders)
+    .where(and(eq(orders.status, 'pending'), lte(orders.expiresAt, ctx.now)));
+  for (const { eventId } of lapsed) {
+    await inTransaction(ctx, async (tx) => {
+      await lockEvent(tx, eventId);
+      await releaseHolds(tx, eventId);
+    });
+  }
+}
