@@ -49,6 +49,7 @@ CREATE TABLE "events" (
 	"mood_tags" text[] NOT NULL,
 	"status" text NOT NULL,
 	"rsvp_count" integer DEFAULT 0 NOT NULL,
+	"published_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -228,25 +229,74 @@ CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
 	"event_id" uuid NOT NULL,
-	"total_minor" integer NOT NULL,
+	"lines" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"total_minor" bigint NOT NULL,
 	"status" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"simulated" boolean NOT NULL,
+	"payment_ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"payment_asked_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	"refund_owed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
+	"order_id" uuid NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "receipts_orderId_unique" UNIQUE("order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scan_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
+	"event_id" uuid NOT NULL,
+	"scanner_id" uuid,
+	"ticket_id" uuid,
+	"result" text NOT NULL,
+	"reason" text,
+	"scanned_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "scanner_assignments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
 	"event_id" uuid NOT NULL,
 	"mobile" text NOT NULL,
 	"user_id" uuid,
 	CONSTRAINT "scanner_assignments_eventId_mobile_unique" UNIQUE("event_id","mobile")
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"name" text NOT NULL,
+	"price_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"sold" integer DEFAULT 0 NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL,
+	"sales_end_at" timestamp (3) with time zone,
+	CONSTRAINT "stock_in_bounds" CHECK ("ticket_types"."sold" >= 0 and "ticket_types"."held" >= 0 and "ticket_types"."sold" + "ticket_types"."held" <= "ticket_types"."capacity")
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
 	"order_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"type_name" text NOT NULL,
 	"holder_id" uuid,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	"void_reason" text,
+	"used_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "attendances" (
@@ -325,10 +375,16 @@ ALTER TABLE "team_invitations" ADD CONSTRAINT "team_invitations_invited_by_users
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_logs" ADD CONSTRAINT "scan_logs_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_logs" ADD CONSTRAINT "scan_logs_scanner_id_users_id_fk" FOREIGN KEY ("scanner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_logs" ADD CONSTRAINT "scan_logs_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scanner_assignments" ADD CONSTRAINT "scanner_assignments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scanner_assignments" ADD CONSTRAINT "scanner_assignments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_holder_id_users_id_fk" FOREIGN KEY ("holder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +401,7 @@ CREATE INDEX "users_deactivated_at_index" ON "users" USING btree ("deactivated_a
 CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id");--> statement-breakpoint
 CREATE INDEX "events_venue_id_ends_at_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_promoter_id_ends_at_index" ON "events" USING btree ("promoter_id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_flyer_id_index" ON "events" USING btree ("flyer_id");--> statement-breakpoint
 CREATE INDEX "rsvps_event_id_index" ON "rsvps" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "saved_events_event_id_index" ON "saved_events" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "galleries_cover_item_id_index" ON "galleries" USING btree ("cover_item_id");--> statement-breakpoint
@@ -370,7 +427,20 @@ CREATE INDEX "promoters_avatar_id_index" ON "promoters" USING btree ("avatar_id"
 CREATE INDEX "team_invitations_host_id_index" ON "team_invitations" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "team_invitations_user_id_index" ON "team_invitations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_event_id_index" ON "orders" USING btree ("user_id","event_id");--> statement-breakpoint
+CREATE INDEX "orders_event_id_status_expires_at_index" ON "orders" USING btree ("event_id","status","expires_at");--> statement-breakpoint
+CREATE INDEX "orders_pending" ON "orders" USING btree ("expires_at") WHERE "orders"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "orders_awaiting_gateway" ON "orders" USING btree ("payment_asked_at") WHERE "orders"."payment_asked_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_owed_refund" ON "orders" USING btree ("id") WHERE "orders"."refund_owed";--> statement-breakpoint
+CREATE INDEX "scan_logs_event_id_seq_index" ON "scan_logs" USING btree ("event_id","seq");--> statement-breakpoint
+CREATE INDEX "scan_logs_scanner_id_index" ON "scan_logs" USING btree ("scanner_id");--> statement-breakpoint
+CREATE INDEX "scan_logs_admitted" ON "scan_logs" USING btree ("event_id") WHERE "scan_logs"."result" = 'admitted';--> statement-breakpoint
 CREATE INDEX "scanner_assignments_user_id_index" ON "scanner_assignments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "scanner_assignments_mobile_index" ON "scanner_assignments" USING btree ("mobile");--> statement-breakpoint
+CREATE INDEX "ticket_types_event_id_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_holder_id_event_id_index" ON "tickets" USING btree ("holder_id","event_id");--> statement-breakpoint
+CREATE INDEX "tickets_order_id_index" ON "tickets" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "tickets_event_id_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "tickets_ticket_type_id_index" ON "tickets" USING btree ("ticket_type_id");--> statement-breakpoint
 CREATE INDEX "follows_target_id_index" ON "follows" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "venues_owner_id_index" ON "venues" USING btree ("owner_id");
