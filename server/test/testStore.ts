@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import pg from 'pg';
+import { inject } from 'vitest';
 import { openMemoryStore } from '../src/adapters/database/embedded';
 import { openPostgresStore } from '../src/adapters/database/postgres';
 
@@ -18,11 +20,11 @@ export async function createTestDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   const url = Object.assign(new URL(clusterUrl), { pathname: name }).href;
-  return { url, drop: () => administer(`drop database ${name}`) };
+  return { url, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
 export async function openTestStore() {
-  if (!onPostgres) return openMemoryStore();
+  if (!onPostgres) return openMemoryStore(new Blob([await readFile(inject('template'))]));
   const { url, drop } = await createTestDatabase();
   const store = await openPostgresStore(url);
   return { ...store, close: () => store.close().then(drop) };

@@ -15,6 +15,8 @@ export interface Settings {
   webRoot?: string;
   /** Addresses or ranges of the proxies whose forwarding headers are believed. */
   trustedProxies?: string[];
+  /** Where the web app may send crash reports. */
+  crashReportOrigin?: string;
   contactEmail?: string;
   /** For the universal-link files: `TEAM.bundle` ids, and the Android package with its keys. */
   appleAppIds?: string[];

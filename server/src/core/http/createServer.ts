@@ -1,10 +1,14 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { limits } from '@nightlife/contract';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
+import { logReplies } from './logging';
 import { sendRefusal } from './refusals';
+import { securityHeaders } from './securityHeaders';
+import { serveWebApp } from './webApp';
 
 /** Expo's development server gives the web build an origin of its own. */
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -16,6 +20,9 @@ export async function createServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger,
+    disableRequestLogging: true,
+    // A request that arrives on an open connection during a shutdown is still answered.
+    return503OnClosing: false,
     bodyLimit: limits.jsonBytes,
     trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: sendRefusal,
@@ -23,11 +30,19 @@ export async function createServer(
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
   acceptEmptyJson(app);
+  logReplies(app);
+  const headers = securityHeaders(settings);
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   await app.register(cors, {
     origin: LOOPBACK_ORIGIN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await app.register(rateLimit, { global: false });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  if (settings.webRoot) await serveWebApp(app, settings.webRoot, settings);
   return app;
 }
 
