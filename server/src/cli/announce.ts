@@ -9,11 +9,18 @@ const lanAddresses = () =>
     .map(({ address }) => address);
 
 /** What a server prints once it is ready. Scripts read the address from the first line. */
-export function announcement({ address, port }: AddressInfo, { mode, demo }: Settings): string {
+export function announcement(
+  { address, port }: AddressInfo,
+  { mode, demo, webRoot }: Settings,
+): string {
   const isEverywhere = address === '0.0.0.0' || address === '::';
   const host = isEverywhere ? '127.0.0.1' : address.includes(':') ? `[${address}]` : address;
   const origin = `http://${host}:${port}`;
-  const lines = [`Nightlife (${mode}) is listening on ${origin}`, '', `  Open ${origin}/app/`];
+  const lines = [
+    `Nightlife (${mode}) is listening on ${origin}`,
+    '',
+    webRoot ? `  Open ${origin}/app/` : '  The web app is not built: run "npm run build".',
+  ];
   if (demo && isEverywhere) {
     lines.push(...lanAddresses().map((lan) => `  On a phone: http://${lan}:${port}/app/`));
   }

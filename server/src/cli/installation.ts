@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { openEmbeddedStore, openMemoryStore } from '../adapters/database/embedded';
@@ -44,11 +45,12 @@ async function openStore(mode: Mode, environment: Environment, dataDir: string):
 
 function settingsOf(mode: Mode, environment: Environment, dataDir: string): Settings {
   const { ANDROID_PACKAGE: packageName, ANDROID_FINGERPRINTS: fingerprints } = environment;
+  const webRoot = serverPath('../mobile/dist');
   return {
     mode,
     publicUrl: environment.PUBLIC_URL,
     scratchDir: join(dataDir, 'scratch'),
-    webRoot: serverPath('../mobile/dist'),
+    webRoot: existsSync(webRoot) ? webRoot : undefined,
     trustedProxies: environment.TRUSTED_PROXIES,
     crashReportOrigin: environment.SENTRY_DSN && new URL(environment.SENTRY_DSN).origin,
     contactEmail: environment.CONTACT_EMAIL,

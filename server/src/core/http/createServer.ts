@@ -5,7 +5,7 @@ import { limits } from '@nightlife/contract';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
-import { logReplies } from './logging';
+import { RequestLog } from './logging';
 import { sendRefusal } from './refusals';
 import { securityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
@@ -20,7 +20,7 @@ export async function createServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger,
-    disableRequestLogging: true,
+    logController: new RequestLog(),
     // A request that arrives on an open connection during a shutdown is still answered.
     return503OnClosing: false,
     bodyLimit: limits.jsonBytes,
@@ -30,7 +30,6 @@ export async function createServer(
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
   acceptEmptyJson(app);
-  logReplies(app);
   const headers = securityHeaders(settings);
   app.addHook('onRequest', (_, reply, done) => {
     reply.headers(headers);

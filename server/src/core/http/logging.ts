@@ -1,6 +1,11 @@
 import type { Writable } from 'node:stream';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 /** Libraries quote the values that they choke on, so whatever could be one is taken out. */
 const PERSONAL = [
@@ -59,14 +64,20 @@ export function loggerOptions(level: string, stream: Pick<Writable, 'write'>) {
   return { level, stream, serializers } satisfies FastifyServerOptions['logger'];
 }
 
-export function logReplies(app: FastifyInstance): void {
-  app.addHook('onResponse', (request, reply, done) => {
+/** One line for each request, in place of Fastify's two. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    _: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
     request.log.info({
       method: request.method,
       route: request.routeOptions.url,
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     });
-    done();
-  });
+  }
 }
