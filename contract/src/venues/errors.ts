@@ -1,1 +1,1 @@
-export const venueErrors = {} as const;
+export const venueErrors = { not_eligible: 403 } as const;
