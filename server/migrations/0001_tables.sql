@@ -322,20 +322,57 @@ CREATE TABLE "ratings" (
 	CONSTRAINT "ratings_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
 );
 --> statement-breakpoint
+CREATE TABLE "settled_rating_prompts" (
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	CONSTRAINT "settled_rating_prompts_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_nights" (
+	"venue_id" uuid NOT NULL,
+	"night" date NOT NULL,
+	"going_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "venue_nights_venue_id_night_pk" PRIMARY KEY("venue_id","night")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_photos" (
+	"venue_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	CONSTRAINT "venue_photos_venue_id_media_id_pk" PRIMARY KEY("venue_id","media_id")
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
 	"name" text NOT NULL,
-	"description" text NOT NULL,
+	"search_name" text DEFAULT '' NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"address" text NOT NULL,
+	"place_ref" text,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"point" "cube" GENERATED ALWAYS AS (cube(array[6371.0088 * cos(radians(lat)) * cos(radians(lng)), 6371.0088 * cos(radians(lat)) * sin(radians(lng)), 6371.0088 * sin(radians(lat))])) STORED,
 	"time_zone" text NOT NULL,
-	"mood_tags" text[] NOT NULL,
+	"hours" json DEFAULT '{}'::json NOT NULL,
+	"hour_exceptions" json DEFAULT '[]'::json NOT NULL,
+	"weekly_open" "int4multirange" DEFAULT '{}' NOT NULL,
+	"dated_scope" "int4multirange" DEFAULT '{}' NOT NULL,
+	"dated_open" "int4multirange" DEFAULT '{}' NOT NULL,
+	"temporarily_closed" boolean DEFAULT false NOT NULL,
+	"mood_tags" text[] DEFAULT '{}' NOT NULL,
 	"cover_id" uuid,
+	"photos" json DEFAULT '[]'::json NOT NULL,
+	"minimum_age" smallint,
+	"dress_code" text,
+	"price_level" smallint,
+	"step_free" boolean,
+	"phone" text,
+	"website" text,
 	"listed" boolean DEFAULT true NOT NULL,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_spread" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -391,6 +428,11 @@ ALTER TABLE "attendances" ADD CONSTRAINT "attendances_venue_id_venues_id_fk" FOR
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settled_rating_prompts" ADD CONSTRAINT "settled_rating_prompts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settled_rating_prompts" ADD CONSTRAINT "settled_rating_prompts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_nights" ADD CONSTRAINT "venue_nights_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_photos" ADD CONSTRAINT "venue_photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_photos" ADD CONSTRAINT "venue_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_cover_id_media_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "one_time_codes_destination_hash_id_index" ON "one_time_codes" USING btree ("destination_hash","id");--> statement-breakpoint
@@ -442,5 +484,10 @@ CREATE INDEX "tickets_holder_id_event_id_index" ON "tickets" USING btree ("holde
 CREATE INDEX "tickets_order_id_index" ON "tickets" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "tickets_event_id_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_ticket_type_id_index" ON "tickets" USING btree ("ticket_type_id");--> statement-breakpoint
-CREATE INDEX "follows_target_id_index" ON "follows" USING btree ("target_id");--> statement-breakpoint
-CREATE INDEX "venues_owner_id_index" ON "venues" USING btree ("owner_id");
+CREATE INDEX "follows_target_id_created_at_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
+CREATE INDEX "follows_user_id_target_type_created_at_target_id_index" ON "follows" USING btree ("user_id","target_type","created_at","target_id");--> statement-breakpoint
+CREATE INDEX "ratings_venue_id_updated_at_index" ON "ratings" USING btree ("venue_id","updated_at");--> statement-breakpoint
+CREATE INDEX "venue_photos_media_id_index" ON "venue_photos" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "venues_owner_id_index" ON "venues" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "venues_cover_id_index" ON "venues" USING btree ("cover_id");--> statement-breakpoint
+CREATE INDEX "venues_point_index" ON "venues" USING gist ("point");
