@@ -1,2 +1,4 @@
+export * from './comment';
 export * from './endpoints';
 export * from './errors';
+export * from './post';

@@ -14,6 +14,7 @@ export interface Happenings {
   postCreated: { postId: string };
   commentAdded: { commentId: string };
 
+  followChanged: { userId: string; hostId: string; following: boolean };
   followersChanged: { promoterId: string; by: number };
   venueMoved: { venueId: string };
 

@@ -5,10 +5,7 @@ export const LIVE_CHANNEL = 'nightlife_live';
 
 /** What every server's open streams must hear. */
 export type LiveMessage =
-  | { type: 'post'; id: string }
-  | { type: 'removed'; id: string }
-  /** The follows, blocks or reports of these people changed. */
-  | { type: 'viewers_changed'; userIds: string[] }
+  | { type: 'post' | 'removed'; id: string; seq: number; authorId: string; cell: number | null }
   | { type: 'sessions_ended'; sessionIds: string[] };
 
 /** Inside a transaction, the message goes out only if and when that commits. */
