@@ -155,24 +155,83 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "announced_galleries" (
+	"event_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comment_bars" (
+	"host_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "comment_bars_host_id_user_id_pk" PRIMARY KEY("host_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
 	"post_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
+	"user_id" uuid,
+	"author_type" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"parent_seq" bigint,
 	"text" text NOT NULL,
+	"counted" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follow_changes" (
+	"user_id" uuid NOT NULL,
+	"seq" bigserial NOT NULL,
+	"host_id" uuid NOT NULL,
+	"following" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follow_changes_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"user_id" uuid NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "likes_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_media" (
+	"post_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"media_id" uuid NOT NULL,
+	"alt_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "post_media_post_id_position_pk" PRIMARY KEY("post_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "post_removals" (
+	"seq" bigint PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"cell" integer,
+	"removed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "posts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
 	"author_type" text NOT NULL,
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
+	"venue_id" uuid,
+	"event_id" uuid,
+	"announces_gallery" boolean DEFAULT false NOT NULL,
+	"cell" integer,
 	"is_promotion" boolean DEFAULT false NOT NULL,
 	"promo_ends_at" timestamp (3) with time zone,
 	"like_count" integer DEFAULT 0 NOT NULL,
 	"comment_count" integer DEFAULT 0 NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "recent_writes" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"written_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -400,8 +459,19 @@ ALTER TABLE "upload_log" ADD CONSTRAINT "upload_log_user_id_users_id_fk" FOREIGN
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_galleries" ADD CONSTRAINT "announced_galleries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_bars" ADD CONSTRAINT "comment_bars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_parent_id_comments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_changes" ADD CONSTRAINT "follow_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_media" ADD CONSTRAINT "post_media_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_media" ADD CONSTRAINT "post_media_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recent_writes" ADD CONSTRAINT "recent_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promoter_approvals" ADD CONSTRAINT "promoter_approvals_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promoter_approvals" ADD CONSTRAINT "promoter_approvals_promoter_id_promoters_id_fk" FOREIGN KEY ("promoter_id") REFERENCES "public"."promoters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -461,6 +531,22 @@ CREATE INDEX "upload_log_user_id_created_at_index" ON "upload_log" USING btree (
 CREATE INDEX "upload_log_created_at_index" ON "upload_log" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "comment_bars_user_id_index" ON "comment_bars" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_in_thread_order" ON "comments" USING btree ("post_id",coalesce(parent_seq, seq),"seq");--> statement-breakpoint
+CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id") WHERE parent_id is not null;--> statement-breakpoint
+CREATE INDEX "follow_changes_changed_at_index" ON "follow_changes" USING btree ("changed_at");--> statement-breakpoint
+CREATE INDEX "likes_post_id_index" ON "likes" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "post_media_media_id_index" ON "post_media" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "post_removals_removed_at_index" ON "post_removals" USING btree ("removed_at");--> statement-breakpoint
+CREATE INDEX "posts_seq_index" ON "posts" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "posts_author_id_created_at_seq_index" ON "posts" USING btree ("author_id","created_at","seq");--> statement-breakpoint
+CREATE INDEX "posts_cell_created_at_seq_index" ON "posts" USING btree ("cell","created_at","seq");--> statement-breakpoint
+CREATE INDEX "posts_author_id_promo_ends_at_index" ON "posts" USING btree ("author_id","promo_ends_at") WHERE is_promotion;--> statement-breakpoint
+CREATE INDEX "posts_cell_promo_ends_at_index" ON "posts" USING btree ("cell","promo_ends_at") WHERE is_promotion;--> statement-breakpoint
+CREATE INDEX "posts_venue_id_index" ON "posts" USING btree ("venue_id") WHERE venue_id is not null;--> statement-breakpoint
+CREATE INDEX "posts_event_id_index" ON "posts" USING btree ("event_id") WHERE event_id is not null;--> statement-breakpoint
+CREATE INDEX "recent_writes_user_id_kind_written_at_index" ON "recent_writes" USING btree ("user_id","kind","written_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_user_id_index" ON "idempotency_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "promoter_approvals_promoter_id_index" ON "promoter_approvals" USING btree ("promoter_id");--> statement-breakpoint
