@@ -5,6 +5,7 @@ import type { Context, ViewerContext } from '../../core/context';
 import { uploadLog } from '../../core/database/schema';
 import { isoInstant, lockKey, onlyRow, statement } from '../../core/database/statement';
 import { tooOften } from '../../core/refusal';
+import { isOnAnyTeam } from '../../rules/permissions';
 
 interface Usage {
   isOnATeam: boolean;
@@ -16,7 +17,7 @@ interface Usage {
 
 const readUsage = statement<{ userId: string; hourAgo: Date; dayAgo: Date }, Usage>(
   ({ userId, hourAgo, dayAgo }) => sql`
-    select exists (select from team_members where user_id = ${userId}) as "isOnATeam",
+    select ${isOnAnyTeam(userId)} as "isOnATeam",
       (count(*) filter (where created_at > ${hourAgo}))::int as "countThisHour",
       ${isoInstant(sql`(min(created_at) filter (where created_at > ${hourAgo}))`)} as "firstThisHour",
       coalesce(sum(bytes), 0)::float8 as "bytesToday",
