@@ -1,0 +1,9 @@
+import type { PickedFile } from '@/utils/mediaLimits';
+
+export type LocalFile = Pick<PickedFile, 'uri' | 'name' | 'mimeType'>;
+
+export async function fileForm({ uri, name }: LocalFile): Promise<FormData> {
+  const form = new FormData();
+  form.append('file', await (await fetch(uri)).blob(), name);
+  return form;
+}
