@@ -2,7 +2,6 @@ import type { HostType } from '@nightlife/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { emit, inTransaction, type Context, type ViewerContext } from '../../core/context';
 import { follows, promoters, venues } from '../../core/database/schema';
-import { broadcast } from '../../core/live';
 import { notFound } from '../../core/refusal';
 
 type Follow = typeof follows.$inferSelect;
@@ -44,7 +43,7 @@ export function setFollowing(
           .where(and(eq(follows.userId, userId), eq(follows.targetId, targetId)))
           .returning());
     if (!changed.length) return;
-    await broadcast(tx, { type: 'viewers_changed', userIds: [userId] });
+    await emit(tx, 'followChanged', { userId, hostId: targetId, following });
     await countFollows(tx, changed, following ? 1 : -1);
   });
 }
