@@ -47,8 +47,14 @@ export const eventSchema = z.object({
 /** Not `Event`, which the platform already names. */
 export type NightEvent = z.infer<typeof eventSchema>;
 
-/** `now` is under way, `not_ended` adds all that is to come, and a date means that night. */
-export const whenField = z.union([z.enum(['now', 'not_ended', 'tonight', 'weekend']), dateField]);
+/**
+ * `tonight`, `weekend` and a date mean events yet to start on those nights. `now` is those under
+ * way, to which `now_or_tonight` adds tonight's and `not_ended` all that are to come.
+ */
+export const whenField = z.union([
+  z.enum(['tonight', 'weekend', 'now', 'now_or_tonight', 'not_ended']),
+  dateField,
+]);
 
 const editableFields = {
   venueId: idField,

@@ -9,7 +9,7 @@ import {
   type Page,
   type Received,
 } from '@nightlife/contract';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
 import { cutPage, decodeCursor } from '../../core/cursor';
@@ -65,7 +65,10 @@ async function startsOnNights({ db, now }: ViewerContext, when: string, venuesIn
 
 async function timeFilter(ctx: ViewerContext, when: string | undefined, venuesInPlay: SQL) {
   if (when === 'not_ended') return undefined;
-  if (when === 'now') return sql`starts_at <= ${ctx.now}`;
+  const started = sql`starts_at <= ${ctx.now}`;
+  if (when === 'now') return started;
+  if (when === 'now_or_tonight')
+    return or(started, await startsOnNights(ctx, 'tonight', venuesInPlay));
   const toCome = sql`starts_at > ${ctx.now}`;
   return when ? and(toCome, await startsOnNights(ctx, when, venuesInPlay)) : toCome;
 }
