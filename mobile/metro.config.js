@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The browser's ticket scanner, served by us and not by a CDN.
+config.resolver.assetExts.push('wasm');
+
 // zod re-exports its messages in fifty languages; the app words every problem itself.
 const isZodLocaleIndex = (context, name) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name);

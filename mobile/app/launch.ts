@@ -5,6 +5,7 @@ import { clearCache, restoreCache } from '@/services/cache/persistence';
 import { startCrashReports } from '@/services/crashReports';
 import { watchConnectivity } from '@/services/device/connectivity';
 import { loadFonts } from '@/services/device/fonts';
+import { keepAppOffline } from '@/services/device/offlineShell';
 import { i18n } from '@/services/i18n';
 import { showToast } from '@/services/overlays';
 import { isSignedIn, restoreToken } from '@/services/session/token';
@@ -16,6 +17,7 @@ import { isSigningOut, signOut } from '@/store/sessionActions';
 /** Everything that the first screen needs from the phone. It never waits for the network. */
 export async function launch(): Promise<void> {
   startCrashReports();
+  keepAppOffline();
   onlineManager.setEventListener(watchConnectivity);
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   onTokenRevoked(() => {

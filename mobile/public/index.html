@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="/app/icon.png" />
+    <link rel="apple-touch-icon" href="/app/icon.png" />
     <title>Nightlife</title>
     <style>
       html,

@@ -1,0 +1,32 @@
+// Adds a service worker to the web build, so that the app opens with no connection.
+import { generateSW } from 'workbox-build';
+
+const MB = 1024 * 1024;
+
+const { warnings } = await generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{html,js,css,ttf,png}'],
+  // Fonts are exported under assets/…/node_modules, which the default leaves out.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 8 * MB,
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
+  swDest: 'dist/sw.js',
+  navigateFallback: 'index.html',
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  // A new version waits for open tabs to close, because they still load the old version's screens.
+  clientsClaim: true,
+  runtimeCaching: [
+    {
+      urlPattern: ({ request, sameOrigin }) => sameOrigin && request.destination === 'image',
+      handler: 'CacheFirst',
+      // The app empties this cache by name: see services/device/imageCache.web.ts.
+      options: {
+        cacheName: 'pictures',
+        expiration: { maxEntries: 600, maxAgeSeconds: 7 * 24 * 60 * 60, purgeOnQuotaError: true },
+      },
+    },
+  ],
+});
+
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
