@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { Field, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { deviceLocale } from '@/services/format';
@@ -13,6 +13,8 @@ interface Props {
 }
 
 const digits = { day: 2, month: 2, year: 4 };
+
+const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate';
 
 /** Three short fields: people know their birthday, and typing it beats scrolling back through years. */
 export function BirthDateField({ value, onChange, error }: Props) {
@@ -36,7 +38,7 @@ export function BirthDateField({ value, onChange, error }: Props) {
             label={t(`auth.dob.${part}`)}
             placeholder={t(`auth.dob.${part}`)}
             inputMode="numeric"
-            autoComplete={`birthdate-${part}`}
+            autoComplete={`${AUTOFILL}-${part}` as TextInputProps['autoComplete']}
             maxLength={digits[part]}
             value={parts[part]}
             onChangeText={(text) => change(part, index, text)}
