@@ -52,7 +52,7 @@ const serve = everyMode.extend({
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   PAYMENTS: oneOf(['local']).optional(),
   SMS_WEBHOOK_URL: url(/^https?$/, 'https://sms.example.com/send').optional(),
-  SMS_WEBHOOK_SECRET: z.string().min(16, 'must have at least 16 characters').optional(),
+  SMS_WEBHOOK_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }).optional(),
   S3_URL: url(/^https?$/, 'https://s3.example.com/bucket').optional(),
@@ -118,15 +118,14 @@ export function readEnvironment(mode: Mode, variables = process.env): Environmen
 
 const isLoopback = (host: string) => /^(localhost|::1|127(\.\d+){3})$/.test(host);
 
-/** Without senders, codes are printed, which is safe only while nobody else can sign in. */
-export function requireSendersIfReachable(environment: Environment): void {
-  const { HOST = 'localhost', PUBLIC_URL, TRUSTED_PROXIES } = environment;
-  if (isLoopback(HOST) && !PUBLIC_URL && !TRUSTED_PROXIES) return;
-  const missing = (['SMS_WEBHOOK_URL', 'SMTP_URL'] as const).filter((name) => !environment[name]);
-  refuse(
-    missing.map(
-      (name) =>
-        `${name} must be set on a server that others can reach (HOST, PUBLIC_URL or TRUSTED_PROXIES)`,
-    ),
-  );
+/** Whether only someone at this machine can call the server. */
+export const isPrivate = ({ HOST = 'localhost', PUBLIC_URL, TRUSTED_PROXIES }: Environment) =>
+  isLoopback(HOST) && !PUBLIC_URL && !TRUSTED_PROXIES;
+
+/** Without a sender, codes are printed, which only a private server may do. */
+export function requireSmsUnlessPrivate(environment: Environment): void {
+  if (isPrivate(environment) || environment.SMS_WEBHOOK_URL) return;
+  refuse([
+    'SMS_WEBHOOK_URL must be set when HOST, PUBLIC_URL or TRUSTED_PROXIES lets others reach the server',
+  ]);
 }

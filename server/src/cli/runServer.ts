@@ -7,7 +7,7 @@ import { buildApp } from '../app';
 import { OperatorError } from '../core/operatorError';
 import type { Mode } from '../core/settings';
 import { announcement } from './announce';
-import { readEnvironment, requireSendersIfReachable } from './environment';
+import { readEnvironment, requireSmsUnlessPrivate } from './environment';
 import { dataDirOf, openInstallation } from './installation';
 import { runOperatorCommand } from './operatorCommands';
 import { listenForOperator } from './operatorSocket';
@@ -27,7 +27,7 @@ async function listen(app: FastifyInstance, host: string, port: number): Promise
 /** Runs until a signal asks it to stop, then undoes each step of its start in reverse. */
 export async function runServer(mode: Mode, { lan = false } = {}): Promise<void> {
   const environment = readEnvironment(mode);
-  requireSendersIfReachable(environment);
+  requireSmsUnlessPrivate(environment);
   const undo: (() => Promise<unknown>)[] = [];
   try {
     const isThrowaway = mode === 'stand-in';
