@@ -34,7 +34,7 @@ export const venuePinSchema = z.object({
   name: z.string(),
   lat: z.number(),
   lng: z.number(),
-  mood: moodSchema.nullable(),
+  thumbUrl: z.string().nullable(),
   openNow: z.boolean(),
 });
 export type VenuePin = z.infer<typeof venuePinSchema>;

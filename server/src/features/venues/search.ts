@@ -21,6 +21,7 @@ import { statement } from '../../core/database/statement';
 import { areaOf } from '../../core/geo';
 import { invalidField } from '../../core/refusal';
 import { foldForSearch } from '../../core/searchText';
+import { thumbUrl } from '../../views/media';
 import { goingTonight, venueColumns, venueView, type StoredVenue } from '../../views/venue';
 import { clockReadings, openAt } from './openMinutes';
 
@@ -133,9 +134,11 @@ export async function listVenues(
   return { ...page, remedy: rows.length || query.cursor ? null : await remedyFor(ctx, query) };
 }
 
-const selectPins = statement<Match & { count: number; pinReadings: string[] }, VenuePin>(
+type StoredPin = Omit<VenuePin, 'thumbUrl'> & { coverKey: string | null };
+
+const selectPins = statement<Match & { count: number; pinReadings: string[] }, StoredPin>(
   (params) => sql`
-    select v.id, v.name, v.lat, v.lng, v.mood_tags[1] as mood,
+    select v.id, v.name, v.lat, v.lng, v.photos -> 0 ->> 'fileKey' as "coverKey",
       ${openAt(params.pinReadings)} as "openNow"
     from venues v where ${matching(params)}
     order by ${chordTo(params.centre)} limit ${params.count}`,
@@ -147,7 +150,10 @@ export async function listPins(ctx: Context, filter: VenueFilter) {
     count: MAX_VENUE_PINS + 1,
     pinReadings: clockReadings(ctx.now),
   });
-  return { items: pins.slice(0, MAX_VENUE_PINS), truncated: pins.length > MAX_VENUE_PINS };
+  const items = pins
+    .slice(0, MAX_VENUE_PINS)
+    .map(({ coverKey, ...pin }) => ({ ...pin, thumbUrl: thumbUrl(ctx.origin, coverKey) }));
+  return { items, truncated: pins.length > MAX_VENUE_PINS };
 }
 
 const selectNearest = statement<Match, { chord: number }>(
