@@ -155,6 +155,18 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"country_code" text NOT NULL,
+	"code" text NOT NULL,
+	"code_key" text NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"region" text,
+	"district" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "announced_galleries" (
 	"event_id" uuid PRIMARY KEY NOT NULL
 );
@@ -531,6 +543,8 @@ CREATE INDEX "upload_log_user_id_created_at_index" ON "upload_log" USING btree (
 CREATE INDEX "upload_log_created_at_index" ON "upload_log" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "postcodes_code_key_index" ON "postcodes" USING btree ("code_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "postcodes_name_key_index" ON "postcodes" USING btree ("name_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "comment_bars_user_id_index" ON "comment_bars" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_in_thread_order" ON "comments" USING btree ("post_id",coalesce(parent_seq, seq),"seq");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
