@@ -14,4 +14,5 @@ export function eventPhase({ status, startsAt, endsAt }: Scheduled, now: Date): 
 }
 
 /** Published and not over: it takes RSVPs and orders. */
-export const isOpenPhase = (phase: EventPhase) => phase === 'upcoming' || phase === 'on_now';
+export const isOpenPhase = (phase: EventPhase): phase is 'upcoming' | 'on_now' =>
+  phase === 'upcoming' || phase === 'on_now';

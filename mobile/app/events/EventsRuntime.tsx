@@ -1,4 +1,7 @@
-/** Mounted for as long as someone is signed in. */
+import { useTicketSync } from '@/hooks/tickets/useWallet';
+
+/** Mounted for as long as someone is signed in, so a ticket bought elsewhere reaches this phone. */
 export function EventsRuntime() {
+  useTicketSync();
   return null;
 }

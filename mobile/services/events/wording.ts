@@ -54,3 +54,6 @@ export function admissionText(event: NightEvent): string {
   const isOnlyPrice = others.every((type) => type.priceMinor === cheapest.priceMinor);
   return isOnlyPrice || cheapest.priceMinor === 0 ? price : i18n.t('events.price.from', { price });
 }
+
+/** Los Angeles, for America/Los_Angeles */
+export const zoneName = (timeZone: string) => timeZone.replace(/.*\//, '').replace(/_/g, ' ');
