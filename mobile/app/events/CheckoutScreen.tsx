@@ -118,7 +118,7 @@ function Checkout({ event, onPlaced }: { event: NightEvent; onPlaced: (id: strin
         </Card>
       )}
       {anyPriced && event.payments === 'off' && (
-        <Notice tone="warning" text={t('errors.payments_off')} />
+        <Notice tone="warning" text={t('events.errors.payments_off')} />
       )}
       {price.totalMinor > 0 && event.payments === 'simulated' && (
         <Notice text={t('events.checkout.simulated')} />

@@ -22,7 +22,7 @@ export default function EventManageScreen({ route, navigation }: ScreenProps<'Ev
           <Tools event={event} navigation={navigation} />
         ) : (
           <Screen title={title} scroll>
-            <EmptyState icon="lock-closed-outline" title={t('errors.not_allowed')} />
+            <EmptyState icon="lock-closed-outline" title={t('common.errors.not_allowed')} />
           </Screen>
         )
       }

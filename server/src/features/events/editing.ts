@@ -11,7 +11,7 @@ import { holds, onlyRow, selectRows } from '../../core/database/statement';
 import { found, invalidField, notAllowed, Refusal } from '../../core/refusal';
 import { requireEventManager, type EventRow } from '../../rules/eventAccess';
 import { refuseWhen } from '../../rules/eventPhase';
-import { isOnEventTeam, managesHost } from '../../rules/permissions';
+import { isApproved, isOnEventTeam, managesHost } from '../../rules/permissions';
 import { lockEvent } from '../../rules/ticketLocks';
 import { requireOwnUploads } from '../../rules/uploads';
 import { readEvent } from '../../views/event';
@@ -24,8 +24,7 @@ async function requireRightToHost({ db, viewer }: ViewerContext, { venueId, prom
     sql`select ${managesHost(viewer.id, venueId)} as venue,
         ${managesHost(viewer.id, promoterId)}
           and exists (select from promoters where id = ${promoterId}) as promoter,
-        exists (select from promoter_approvals
-          where venue_id = ${venueId} and promoter_id = ${promoterId}) as approved
+        ${isApproved({ venueId, promoterId })} as approved
       from venues where id = ${venueId} and listed`,
   );
   const { venue, promoter, approved } = found(rights, 'venue');

@@ -1,8 +1,10 @@
 import {
+  chordOfArc,
   idField,
   instantField,
   nightBounds,
   nightOf,
+  spacePoint,
   weekendOf,
   type Area,
   type Endpoints,
@@ -14,7 +16,7 @@ import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
 import { cutPage, decodeCursor } from '../../core/cursor';
 import { isoInstant, selectRows } from '../../core/database/statement';
-import { areaOf, earthPoint } from '../../core/geo';
+import { areaOf } from '../../core/geo';
 import { eventOpen, eventVisible } from '../../rules/visibility/events';
 import { agendaPage } from '../../views/agenda';
 import { readEvents } from '../../views/event';
@@ -37,10 +39,9 @@ const ofHosts = ({ venueId, promoterId }: { venueId?: string; promoterId?: strin
   );
 
 function venueWithin(area: Area): SQL {
-  const venue = earthPoint({ lat: sql`venues.lat`, lng: sql`venues.lng` });
-  const metres = sql`${area.radiusKm * 1000}::float8`;
-  return sql`earth_box(${earthPoint(area)}, ${metres}) @> ${venue}
-    and earth_distance(${earthPoint(area)}, ${venue}) <= ${metres}`;
+  const centre = sql`cube(${sql.param(spacePoint(area))}::float8[])`;
+  const reach = sql`${chordOfArc(area.radiusKm)}::float8`;
+  return sql`point <@ cube_enlarge(${centre}, ${reach}, 3) and point <-> ${centre} <= ${reach}`;
 }
 
 function nightsMeant(when: string, now: Date, timeZone: string) {
