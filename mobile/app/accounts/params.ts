@@ -1,12 +1,16 @@
+import type { ContactKind, HostType } from '@nightlife/contract';
+
 export type AccountsParams = {
   Profile: undefined;
   EditProfile: undefined;
-  ChangeContact: { kind: 'email' | 'mobile' };
+  ChangeContact: { kind: ContactKind };
   NotificationSettings: undefined;
   Notifications: undefined;
   Deactivate: undefined;
   Terms: undefined;
   Organiser: undefined;
-  Team: { type: 'venue' | 'promoter'; id: string };
+  HostTools: { id: string };
+  Team: { type: HostType; id: string };
+  Approvals: { type: HostType; id: string };
   PromoterEditor: { id?: string } | undefined;
 };

@@ -8,6 +8,7 @@ export const accountsRoutes: Routes<AccountsParams> = {
   ChangeContact: {
     screen: lazy(() => import('./ChangeContactScreen')),
     path: 'profile/change/:kind',
+    parse: { kind: (text) => (text === 'mobile' ? text : 'email') },
   },
   NotificationSettings: {
     screen: lazy(() => import('./NotificationSettingsScreen')),
@@ -17,6 +18,12 @@ export const accountsRoutes: Routes<AccountsParams> = {
   Deactivate: { screen: lazy(() => import('./DeactivateScreen')), path: 'profile/deactivate' },
   Terms: { screen: lazy(() => import('./TermsScreen')), path: 'terms' },
   Organiser: { screen: lazy(() => import('./OrganiserScreen')), path: 'organiser' },
+  HostTools: { screen: lazy(() => import('./HostToolsScreen')), path: 'organiser/:id' },
+  Approvals: {
+    screen: lazy(() => import('./ApprovalsScreen')),
+    path: 'approvals/:type/:id',
+    parse: { type: (text) => (text === 'venue' ? text : 'promoter') },
+  },
   Team: { screen: lazy(() => import('./TeamScreen')), path: 'team/:type/:id' },
   PromoterEditor: {
     screen: lazy(() => import('./PromoterEditorScreen')),

@@ -5,7 +5,7 @@ import {
   type SentInvitation,
 } from '@nightlife/contract';
 import { and, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
-import { inTransaction, type Context, type ViewerContext } from '../../core/context';
+import { emit, inTransaction, type Context, type ViewerContext } from '../../core/context';
 import { teamInvitations, teamMembers } from '../../core/database/schema';
 import { holds, lockKey, onlyRow } from '../../core/database/statement';
 import type { Happenings } from '../../core/happenings';
@@ -13,6 +13,12 @@ import { found, Refusal } from '../../core/refusal';
 import { managesHost, ownsHost, requireManager } from '../../rules/permissions';
 import { notBlocked } from '../../rules/visibility/people';
 import { hostView, storedHost, wholeList } from './hosts';
+
+declare module '../../core/happenings' {
+  interface Happenings {
+    teamInvited: { invitationId: string };
+  }
+}
 
 type Invitation = typeof teamInvitations.$inferSelect;
 
@@ -65,6 +71,7 @@ export const invite = (
         })
         .returning(),
     );
+    await emit(tx, 'teamInvited', { invitationId: invitation.id });
     return sentView(invitation);
   });
 
@@ -72,11 +79,12 @@ export async function claimInvitations(
   tx: Context,
   { userId, mobile }: Happenings['mobileClaimed'],
 ) {
-  await tx.db
+  const claimed = await tx.db
     .update(teamInvitations)
     .set({ userId })
     .where(and(eq(teamInvitations.mobile, mobile), isNull(teamInvitations.userId)))
     .returning();
+  for (const { id } of claimed) await emit(tx, 'teamInvited', { invitationId: id });
 }
 
 export async function listMyInvitations({ db, origin, viewer }: ViewerContext) {
