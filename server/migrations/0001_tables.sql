@@ -155,6 +155,37 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"from_type" text NOT NULL,
+	"from_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"event_id" uuid,
+	"post_id" uuid,
+	"comment_id" uuid,
+	"invitation_id" uuid,
+	"once_key" text,
+	"delivered" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "announcements_id_unique" UNIQUE("id"),
+	CONSTRAINT "announcements_onceKey_unique" UNIQUE("once_key")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notifications_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "postcodes" (
 	"country_code" text NOT NULL,
 	"code" text NOT NULL,
@@ -471,6 +502,14 @@ ALTER TABLE "upload_log" ADD CONSTRAINT "upload_log_user_id_users_id_fk" FOREIGN
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_invitation_id_team_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."team_invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_seq_announcements_seq_fk" FOREIGN KEY ("seq") REFERENCES "public"."announcements"("seq") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announced_galleries" ADD CONSTRAINT "announced_galleries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comment_bars" ADD CONSTRAINT "comment_bars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -543,6 +582,12 @@ CREATE INDEX "upload_log_user_id_created_at_index" ON "upload_log" USING btree (
 CREATE INDEX "upload_log_created_at_index" ON "upload_log" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "announcements_seq_index" ON "announcements" USING btree ("seq") WHERE not delivered;--> statement-breakpoint
+CREATE INDEX "announcements_created_at_index" ON "announcements" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "announcements_post_id_index" ON "announcements" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "announcements_comment_id_index" ON "announcements" USING btree ("comment_id");--> statement-breakpoint
+CREATE INDEX "announcements_invitation_id_index" ON "announcements" USING btree ("invitation_id");--> statement-breakpoint
+CREATE INDEX "notifications_seq_user_id_index" ON "notifications" USING btree ("seq","user_id");--> statement-breakpoint
 CREATE INDEX "postcodes_code_key_index" ON "postcodes" USING btree ("code_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "postcodes_name_key_index" ON "postcodes" USING btree ("name_key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "comment_bars_user_id_index" ON "comment_bars" USING btree ("user_id");--> statement-breakpoint
