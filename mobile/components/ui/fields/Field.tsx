@@ -52,7 +52,7 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.clear,
     borderRadius: radii.panel,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.field,
   },
   focused: { borderColor: colors.ink },
   invalid: { borderColor: colors.danger },
