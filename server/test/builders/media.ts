@@ -22,8 +22,14 @@ export function makePhoto({ width = 64, height = 48, colour = nextColour(), take
 }
 
 /** An MP4 that is ready as soon as it is uploaded, unless `codec` is another than H.264. */
-export function makeVideo({ seconds = 1, width = 64, height = 48, ...rest } = {}) {
-  const { r, g, b } = nextColour();
+export function makeVideo({
+  seconds = 1,
+  width = 64,
+  height = 48,
+  colour = nextColour(),
+  ...rest
+} = {}) {
+  const { r, g, b } = colour;
   const frame = Buffer.alloc(width * height * 4, Buffer.from([r, g, b, 255]));
   const frames = Array.from({ length: Math.round(seconds * 2) }, () => frame);
   return encodeClip({ width, height, framesPerSecond: 2, frames, ...rest });

@@ -6,8 +6,10 @@ import {
   Conversion,
   Input,
   Output,
+  VideoSampleSink,
   WebMOutputFormat,
 } from 'mediabunny';
+import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { signUp } from '../../../test/builders/accounts';
 import { makeVideo, uploadFile, uploadVideo } from '../../../test/builders/media';
@@ -23,6 +25,16 @@ const { storage } = server.context().ports;
 server.app.log.level = 'silent';
 afterEach(() => vi.restoreAllMocks());
 
+const RED = { r: 200, g: 30, b: 40 };
+const nearRed = Object.values(RED).map((value) => expect.closeTo(value, -1.1));
+
+const posterColour = async ({ thumbUrl }) => [
+  ...(
+    await sharp(await download(server, thumbUrl))
+      .raw()
+      .toBuffer()
+  ).subarray(0, 3),
+];
 const read = (bytes) => new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
 const rowOf = async ({ id }) => (await server.db.select().from(media).where(eq(media.id, id)))[0];
 
@@ -41,10 +53,11 @@ async function asWebm(bytes) {
 }
 
 describe('an H.264 video', async () => {
-  const video = await uploadVideo(account, { seconds: 2 });
+  const video = await uploadVideo(account, { seconds: 2, colour: RED });
   const whole = await download(server, video.url);
 
-  test('is ready at once, with a poster', async () => {
+  test('is ready at once, with a poster in its true colours', async () => {
+    expect(await posterColour(video)).toEqual(nearRed);
     expect(video).toMatchObject({ kind: 'video', status: 'ready', width: 64, durationMs: 2000 });
     expect(await storedNames(video)).toEqual(['display.jpg', 'thumb.jpg', 'video.mp4']);
   });
@@ -82,7 +95,9 @@ test.each([
 
 describe('conversion', () => {
   test('makes a 1080p fast-start H.264 MP4 of a large WebM, and keeps no original', async () => {
-    const webm = await asWebm(await makeVideo({ codec: 'vp9', width: 2400, height: 100 }));
+    const webm = await asWebm(
+      await makeVideo({ codec: 'vp9', width: 2400, height: 100, colour: RED }),
+    );
     const upload = await uploadFile(account, webm);
     expect(upload).toMatchObject({ status: 'processing', width: 1920, height: 80 });
     expect((await requestFile(server, upload.thumbUrl)).statusCode).toBe(200);
@@ -92,8 +107,24 @@ describe('conversion', () => {
     const track = await read(bytes).getPrimaryVideoTrack();
     expect([await track.getCodec(), await track.getDisplayWidth()]).toEqual(['avc', 1920]);
     expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+    const frame = await new VideoSampleSink(track).getSample(0);
+    const pixels = Buffer.alloc(frame.allocationSize({ format: 'RGBA' }));
+    await frame.copyTo(pixels, { format: 'RGBA' }).finally(() => frame.close());
+    expect([...pixels.subarray(0, 3)]).toEqual(nearRed);
     expect(bytes.includes('At home')).toBe(false);
     await expect.poll(() => storedNames(upload)).toEqual(['display.jpg', 'thumb.jpg', 'video.mp4']);
+  });
+
+  test('brings HDR into the ordinary range, in the video and its poster', async () => {
+    const colorSpace = { primaries: 'bt2020', transfer: 'hlg', matrix: 'rgb', fullRange: true };
+    // Pure red as HLG has it, which is a muddy brown when it is shown as it is.
+    const colour = { r: 163, g: 74, b: 42 };
+    const hdr = { codec: 'hevc', width: 2000, height: 64, colour, colorSpace };
+    const video = await settled(account, await uploadVideo(account, hdr));
+    const track = await read(await download(server, video.url)).getPrimaryVideoTrack();
+    expect(await track.getColorSpace()).toMatchObject({ primaries: 'bt709', transfer: 'bt709' });
+    const [red, green] = await posterColour(video);
+    expect(red - green).toBeGreaterThan(150);
   });
 
   /** A video whose first conversion met a storage outage, so that it waits for the next. */

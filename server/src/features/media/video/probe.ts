@@ -11,6 +11,7 @@ import {
 } from 'mediabunny';
 import { SECOND } from '../../../core/clock';
 import { damagedFile, tooManyPixels, unsupportedFile, videoOverLimit } from '../refusals';
+import { isHdr, type ColourSpace } from './colour';
 
 const LONG_EDGE = 1920;
 const SHORT_EDGE = 1080;
@@ -26,6 +27,7 @@ export interface Probe {
   height: number;
   /** The picture can be copied as it is, with no decoding. */
   isPlayable: boolean;
+  colours: ColourSpace;
 }
 
 const even = (length: number) => Math.max(2, 2 * Math.round(length / 2));
@@ -61,12 +63,13 @@ export async function probe(path: string): Promise<Probe> {
     LONG_EDGE / Math.max(width, height),
     SHORT_EDGE / Math.min(width, height),
   );
+  const colours = await video.getColorSpace();
   const isPlayable =
     scale === 1 &&
     PLAYABLE_H264.test((await video.getCodecParameterString()) ?? '') &&
-    !(await video.hasHighDynamicRange());
+    !isHdr(colours);
   const size = isPlayable
     ? { width, height }
     : { width: even(width * scale), height: even(height * scale) };
-  return { input, video, durationMs, isPlayable, ...size };
+  return { input, video, durationMs, isPlayable, colours, ...size };
 }

@@ -7,9 +7,10 @@ import {
   type ConversionVideoOptions,
 } from 'mediabunny';
 import { unsupportedFile } from '../refusals';
+import { createColourConverter } from './colour';
 import type { Probe } from './probe';
 
-const reencoding = ({ width, height }: Probe): ConversionVideoOptions => ({
+const reencoding = ({ width, height, colours }: Probe): ConversionVideoOptions => ({
   codec: 'avc',
   width,
   height,
@@ -17,6 +18,7 @@ const reencoding = ({ width, height }: Probe): ConversionVideoOptions => ({
   quality: new Quality('high'),
   keyFrameInterval: 2,
   allowTransformationMetadata: false,
+  process: createColourConverter(colours),
 });
 
 /** H.264 and AAC with the index first. Tags and data tracks, which hold the location, stay behind. */
