@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { mediaSchema } from '../entities';
-import { idField, idParams, pageFields, pageOf, pageQuery, textField } from '../fields';
+import { idField, idParams, pageFields, pageOf, pageQuery, queryFlag, textField } from '../fields';
 import { limits } from '../limits';
 import {
   FILES_PER_LOOKUP,
   galleryItemSchema,
   galleryOutlineSchema,
+  pastEventSchema,
   removalRequestSchema,
 } from './gallery';
 
@@ -22,7 +23,26 @@ const sha256Field = z
   .toLowerCase()
   .regex(/^[0-9a-f]{64}$/);
 
+const pastEventsOf = (path: string, whose: string) =>
+  endpoint({
+    method: 'GET',
+    path,
+    summary: `${whose} ended events, the latest first`,
+    params: idParams,
+    query: z.object({ ...pageFields, withMedia: queryFlag.default(false) }),
+    reply: pageOf(pastEventSchema),
+  });
+
 export const galleryEndpoints = {
+  listPastEvents: endpoint({
+    method: 'GET',
+    path: '/me/past-events',
+    summary: 'Ended events that you went to, saved or follow, the latest first',
+    query: pageQuery,
+    reply: pageOf(pastEventSchema),
+  }),
+  listVenuePastEvents: pastEventsOf('/venues/:id/past-events', "A venue's"),
+  listPromoterPastEvents: pastEventsOf('/promoters/:id/past-events', "A promoter's"),
   getGalleryOutline: endpoint({
     method: 'GET',
     path: '/events/:id/gallery/outline',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { mediaSchema } from '../entities';
+import { eventSchema } from '../events/event';
 import { idField, instantSchema } from '../fields';
 
 /** An unanswered removal request passes to the operator after this long. */
@@ -34,11 +35,14 @@ const gallerySpanSchema = z.object({
 export type GallerySpan = z.infer<typeof gallerySpanSchema>;
 
 /** The counts and the cover leave out what the viewer has hidden or reported. */
-export const galleryFaceFields = {
+const galleryFaceFields = {
   mediaCount: z.int(),
   videoCount: z.int(),
   cover: mediaSchema.nullable(),
 };
+
+export const pastEventSchema = eventSchema.extend({ ...galleryFaceFields, galleryUrl: z.string() });
+export type PastEvent = z.infer<typeof pastEventSchema>;
 
 export const galleryOutlineSchema = z.object({
   eventId: idField,

@@ -7,10 +7,16 @@ import { addItem, findFiles } from './delivery';
 import { creditItem, deleteItem, dropItems, hideItem, setCredit, updateGallery } from './editing';
 import { listItems, readItem } from './items';
 import { readOutline } from './outline';
+import { listHostPastEvents, listOwnPastEvents } from './pastEvents';
 import { keepItem, keepMediaCommand, listRemovalRequests, requestRemoval } from './removalRequests';
 
 export const galleriesFeature: Feature = {
   routes: [
+    route(endpoints.listPastEvents, (ctx, { query }) => listOwnPastEvents(ctx, query)),
+    route(endpoints.listVenuePastEvents, (ctx, input) => listHostPastEvents(ctx, 'venue', input)),
+    route(endpoints.listPromoterPastEvents, (ctx, input) =>
+      listHostPastEvents(ctx, 'promoter', input),
+    ),
     route(endpoints.getGalleryOutline, (ctx, { params }) => readOutline(ctx, params.id)),
     route(endpoints.listGallery, listItems),
     route(endpoints.addGalleryItem, addItem),

@@ -4,9 +4,9 @@ import { before, HOUR } from '../../core/clock';
 import type { Operand } from '../../core/database/statement';
 import { notReported, type ViewerId } from './people';
 
-/** Any signed-in person may open the gallery of an event that is not a draft. */
-export const galleryVisible = (eventId: Operand<string>) =>
-  sql`exists (select from events _ge where _ge.id = ${eventId} and _ge.status <> 'draft')`;
+/** Anyone may open the gallery of an event that is public, so a draft has none even for its team. */
+export const galleryVisible = (eventId: Operand<string>) => sql`exists (select from events _ge
+  where _ge.id = ${eventId} and _ge.status <> 'draft' and _ge.published_at is not null)`;
 
 /**
  * The viewer has neither hidden nor reported this item. A gallery belongs to its event, so what
