@@ -34,7 +34,7 @@ const databaseUrl = z
 const everyMode = z.object({
   PORT: wholeNumber(0, 65_535).default(4000),
   LOG_LEVEL: oneOf(['debug', 'info', 'warn', 'error', 'silent']).optional(),
-  SENTRY_DSN: url(/^https?$/, 'https://key@sentry.example.com/1').optional(),
+  EXPO_PUBLIC_SENTRY_DSN: url(/^https?$/, 'https://key@sentry.example.com/1').optional(),
   CALLS_PER_MINUTE: wholeNumber(1, 1e9).optional(),
 });
 

@@ -52,7 +52,8 @@ function settingsOf(mode: Mode, environment: Environment, dataDir: string): Sett
     scratchDir: join(dataDir, 'scratch'),
     webRoot: existsSync(webRoot) ? webRoot : undefined,
     trustedProxies: environment.TRUSTED_PROXIES,
-    crashReportOrigin: environment.SENTRY_DSN && new URL(environment.SENTRY_DSN).origin,
+    crashReportOrigin:
+      environment.EXPO_PUBLIC_SENTRY_DSN && new URL(environment.EXPO_PUBLIC_SENTRY_DSN).origin,
     contactEmail: environment.CONTACT_EMAIL,
     appleAppIds: environment.APPLE_APP_IDS,
     androidApp: packageName && fingerprints ? { packageName, fingerprints } : undefined,
