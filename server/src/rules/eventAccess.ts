@@ -3,13 +3,13 @@ import type { ViewerContext } from '../core/context';
 import { events } from '../core/database/schema';
 import { found, notAllowed } from '../core/refusal';
 import { managesEvent } from './permissions';
-import { eventVisible, hostsOf } from './visibility/events';
+import { eventVisible, eventHosts } from './visibility/events';
 
 export type EventRow = typeof events.$inferSelect;
 
 export async function findVisibleEvent({ db, viewer }: ViewerContext, eventId: string) {
   const [row] = await db
-    .select({ event: events, canManage: sql<boolean>`${managesEvent(viewer.id, hostsOf())}` })
+    .select({ event: events, canManage: sql<boolean>`${managesEvent(viewer.id, eventHosts())}` })
     .from(events)
     .where(and(eq(events.id, eventId), eventVisible(viewer.id)));
   return found(row, 'event');

@@ -11,7 +11,7 @@ import { isoInstant, statement, type Operand } from '../core/database/statement'
 import { found } from '../core/refusal';
 import { isOnEventTeam, managesEvent } from '../rules/permissions';
 import { salesAreOpen, stockOf, type Stock } from '../rules/ticketStock';
-import { eventSelling, eventStarted, eventVisible, hostsOf } from '../rules/visibility/events';
+import { eventSelling, eventStarted, eventVisible, eventHosts } from '../rules/visibility/events';
 import { authorView, storedAuthor, type StoredAuthor } from './author';
 import { mediaView, storedMedia, type StoredMedia } from './media';
 import { shareUrl } from './shareUrl';
@@ -59,8 +59,8 @@ export const storedEvent = (
       'viewer', json_build_object('rsvped', ${marked('rsvps')}, 'saved', ${marked('saved_events')},
         'ticketCount', (select count(*) from tickets _k
           where _k.holder_id = ${viewerId} and _k.event_id = _e.id and _k.status <> 'void'),
-        'canManage', ${managesEvent(viewerId, hostsOf('_e'))},
-        'canUpload', ${eventStarted(now, '_e')} and ${isOnEventTeam(viewerId, hostsOf('_e'))}))
+        'canManage', ${managesEvent(viewerId, eventHosts('_e'))},
+        'canUpload', ${eventStarted(now, '_e')} and ${isOnEventTeam(viewerId, eventHosts('_e'))}))
     ${fromEvent(eventId)})`;
 };
 

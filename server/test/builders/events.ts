@@ -51,3 +51,11 @@ export const scan = (scanner, event, code, idempotencyKey?) =>
 
 export const cancelEvent = (organiser, event) =>
   organiser.api.cancelEvent({ params: { id: event.id } });
+
+/** The event as this account now sees it. */
+export const seeEvent = (account, event) => account.api.getEvent({ params: { id: event.id } });
+
+export const seeOrder = (buyer, order) => buyer.api.getOrder({ params: { id: order.id } });
+
+export const editEvent = (organiser, event, body) =>
+  organiser.api.updateEvent({ params: { id: event.id }, body });

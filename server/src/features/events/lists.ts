@@ -17,6 +17,7 @@ import type { ViewerContext } from '../../core/context';
 import { cutPage, decodeCursor } from '../../core/cursor';
 import { isoInstant, selectRows } from '../../core/database/statement';
 import { areaOf } from '../../core/geo';
+import { hostsOf } from '../../rules/permissions';
 import { eventOpen, eventVisible } from '../../rules/visibility/events';
 import { agendaPage } from '../../views/agenda';
 import { readEvents } from '../../views/event';
@@ -117,10 +118,7 @@ export async function listSavedEvents(ctx: ViewerContext, query: Query<'listSave
 }
 
 export async function listManagedEvents(ctx: ViewerContext, query: Query<'listManagedEvents'>) {
-  const userId = ctx.viewer.id;
-  const teams = sql`array(select id from venues where owner_id = ${userId}
-    union select id from promoters where owner_id = ${userId}
-    union select host_id from team_members where user_id = ${userId})`;
+  const teams = sql`array(select id from ${hostsOf(ctx.viewer.id)} mine)`;
   const managed = and(
     sql`(venue_id = any(${teams}) or promoter_id = any(${teams}))`,
     ofHosts(query),

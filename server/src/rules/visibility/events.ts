@@ -5,7 +5,7 @@ import type { ViewerId } from './people';
 
 // Each takes the name under which the query has the `events` table.
 
-export const hostsOf = (event = 'events') => ({
+export const eventHosts = (event = 'events') => ({
   venueId: sql.raw(`${event}.venue_id`),
   promoterId: sql.raw(`${event}.promoter_id`),
 });
@@ -14,7 +14,7 @@ export const hostsOf = (event = 'events') => ({
 export const eventVisible = (viewerId: ViewerId, event = 'events') => {
   const e = sql.raw(event);
   return sql`((${e}.status <> 'draft' and ${e}.published_at is not null)
-    or ${isOnEventTeam(viewerId, hostsOf(event))})`;
+    or ${isOnEventTeam(viewerId, eventHosts(event))})`;
 };
 
 /** Published, and at or past its start. It may have ended. */
@@ -30,7 +30,7 @@ export const eventOpen = (now: Operand<Date>, event = 'events') =>
 
 /** Open, with somebody left to run both its venue and its promoter. */
 export const eventSelling = (now: Operand<Date>, event = 'events') => {
-  const { venueId, promoterId } = hostsOf(event);
+  const { venueId, promoterId } = eventHosts(event);
   return sql`(${eventOpen(now, event)}
     and (select _v.listed from venues _v where _v.id = ${venueId})
     and coalesce((select _p.listed from promoters _p where _p.id = ${promoterId}), true))`;
