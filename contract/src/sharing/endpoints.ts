@@ -11,6 +11,14 @@ export const sharingEndpoints = {
     params: z.object({ kind: z.string(), id: z.string() }),
     produces: 'text/html',
   }),
+  getShareFont: endpoint({
+    method: 'GET',
+    path: '/s/fonts/:name',
+    summary: 'The typeface of those pages',
+    access: 'public',
+    params: z.object({ name: z.enum(['regular.ttf', 'bold.ttf']) }),
+    produces: 'font/ttf',
+  }),
   getAppleAppLinks: endpoint({
     method: 'GET',
     path: '/.well-known/apple-app-site-association',

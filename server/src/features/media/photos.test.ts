@@ -128,6 +128,8 @@ describe('a refusal is clear and leaves nothing behind', () => {
     ['a TIFF', () => plain(9, 9, 'red').tiff().toBuffer(), 415, 'unsupported_file'],
     ['half a JPEG', cutInHalf('jpeg'), 415, 'damaged_file'],
     ['half a PNG', cutInHalf('png'), 415, 'damaged_file'],
+    ['half a GIF', cutInHalf('gif'), 415, 'damaged_file'],
+    ['half an AVIF', cutInHalf('avif'), 415, 'damaged_file'],
     ['half a WebP', cutInHalf('webp'), 415, 'damaged_file'],
     ['one byte over 60 MB', oversized, 413, 'file_too_large', limits.photoBytes],
     [

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { signUp } from '../../../test/builders/accounts';
 import { uploadFile } from '../../../test/builders/media';
 import { download, settled } from '../../../test/mediaFiles';
-import { startTestServer } from '../../../test/testServer';
+import { refusalOf, startTestServer } from '../../../test/testServer';
 
 const folder = process.env.MEDIA_SAMPLES;
 
@@ -38,6 +38,18 @@ describe.runIf(folder)('files from real phones and cameras', async () => {
       expect(served.width / served.height).toBeCloseTo(width / height, 1);
       expect(served.exif ?? served.xmp ?? served.iptc).toBeUndefined();
     }
+  });
+
+  test.concurrent.each([
+    'IMG_2682.heic',
+    '8bit-sRGB.avif',
+    'empty_gps.jpg',
+    'meta.mov',
+    'meta.mp4',
+  ])('half of %s is refused', async (name) => {
+    const whole = await readFile(join(folder, name));
+    const refusal = await refusalOf(uploadFile(account, whole.subarray(0, whole.length / 2)));
+    expect(refusal.code).toBe('damaged_file');
   });
 
   test.concurrent.each([

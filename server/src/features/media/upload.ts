@@ -9,18 +9,20 @@ import { onlyRow } from '../../core/database/statement';
 import { Refusal } from '../../core/refusal';
 import { mediaView } from '../../views/media';
 import { checkAllowance, spendAllowance } from './allowance';
+import { isCutShort } from './cutShort';
 import type { Lanes } from './lanes';
 import { preparePhoto } from './photo/preparePhoto';
 import { SOURCE, storageKey, type Prepared } from './prepared';
 import { receiveFile, type ReceivedFile } from './receive';
-import { isDiskFault, storageFault } from './refusals';
+import { damagedFile, isDiskFault, storageFault } from './refusals';
 import { UNATTACHED_LIFETIME } from './release';
 import { cancelRemoval, removeScheduled, scheduleRemoval } from './removals';
 import { inScratchFolder } from './scratch';
 import type { VideoJob } from './video/video.worker';
 import { runInWorker } from './workerProcess';
 
-function prepare(file: ReceivedFile, folder: string, lanes: Lanes): Promise<Prepared> {
+async function prepare(file: ReceivedFile, folder: string, lanes: Lanes): Promise<Prepared> {
+  if (await isCutShort(file.path, file.bytes)) throw damagedFile();
   if (file.format !== 'video') return preparePhoto(file, folder, lanes);
   const job: VideoJob = { task: 'prepare', folder };
   return lanes.videos(() => runInWorker('video', job, { timeoutMs: 3 * MINUTE }));

@@ -86,6 +86,11 @@ describe('an H.264 video', async () => {
 test.each([
   ['over 5 minutes', () => makeVideo({ seconds: 301 }), 'video_over_limit'],
   ['cut short', async () => (await makeVideo({ seconds: 9 })).subarray(0, -40), 'damaged_file'],
+  [
+    'that is half a WebM',
+    async () => (await asWebm(await makeVideo({ codec: 'vp9', seconds: 60 }))).subarray(0, 2000),
+    'damaged_file',
+  ],
   ['with no index', async () => (await makeVideo()).subarray(0, 100), 'damaged_file'],
 ])('a video %s is refused, and leaves nothing behind', async (_, make, code) => {
   const before = await filesOnDisk(server);

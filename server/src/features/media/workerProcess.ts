@@ -6,6 +6,9 @@ import { damagedFile, isDiskFault } from './refusals';
 
 type Outcome<Result> = { result: Result } | { refusal: RefusalBody } | { fault: string };
 
+/** How a decoder dies on a bad file, as against being stopped or running out of memory. */
+const CRASHES = ['SIGSEGV', 'SIGABRT', 'SIGFPE'];
+
 interface Bounds {
   timeoutMs: number;
   signal?: AbortSignal;
@@ -33,6 +36,7 @@ export function runInWorker<Result>(name: string, job: object, { timeoutMs, sign
     });
     child.on('error', reject);
     child.on('close', (code, endedBy) => {
+      if (!outcome && CRASHES.includes(endedBy ?? '')) return reject(damagedFile());
       outcome ??= { fault: `The ${name} worker ended with ${endedBy ?? code}: ${complaint}` };
       if ('result' in outcome) resolve(outcome.result);
       else if ('fault' in outcome) reject(new Error(outcome.fault));

@@ -2,6 +2,7 @@ import { endpoints } from '@nightlife/contract';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { found } from '../../core/refusal';
+import { sendFont } from './fonts';
 import { sendSharePage } from './sharePage';
 
 export const sharingFeature: Feature = {
@@ -9,6 +10,7 @@ export const sharingFeature: Feature = {
     route(endpoints.getSharePage, (ctx, { params }, { reply }) =>
       sendSharePage(ctx, params, reply),
     ),
+    route(endpoints.getShareFont, (_, { params }, { reply }) => sendFont(params.name, reply)),
     route(endpoints.getAppleAppLinks, async ({ settings }) => {
       const appIDs = found(settings.appleAppIds, 'iOS app');
       return { applinks: { details: [{ appIDs, components: [{ '/': '/s/*' }] }] } };

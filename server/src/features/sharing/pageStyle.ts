@@ -2,6 +2,17 @@ import { css } from './html';
 
 /** The app's look, for a page that must load at once and runs no script. */
 export const pageStyle = css`
+  @font-face {
+    font-family: Figtree;
+    font-display: swap;
+    src: url(/s/fonts/regular.ttf);
+  }
+  @font-face {
+    font-family: Figtree;
+    font-display: swap;
+    font-weight: 600 800;
+    src: url(/s/fonts/bold.ttf);
+  }
   :root {
     color-scheme: light dark;
     --ink: #1c1c1e;
@@ -122,6 +133,9 @@ export const pageStyle = css`
     color: var(--muted);
     font-size: 0.875rem;
   }
+  .facts bdi {
+    display: inline-block;
+  }
   .pictures {
     display: grid;
     grid-template-columns: 1fr 1fr;
@@ -132,7 +146,7 @@ export const pageStyle = css`
   .pictures > * {
     width: 100%;
     height: auto;
-    max-height: 50vh;
+    max-height: 60vh;
     background: var(--divider);
     object-fit: cover;
   }
@@ -149,8 +163,6 @@ export const pageStyle = css`
     aspect-ratio: 2;
   }
   nav {
-    position: sticky;
-    bottom: 12px;
     display: grid;
     gap: 8px;
   }

@@ -51,7 +51,8 @@ export async function probe(path: string): Promise<Probe> {
   const width = await video.getDisplayWidth();
   const height = await video.getDisplayHeight();
   if (width * height > limits.photoPixels) throw tooManyPixels(limits.photoPixels);
-  if (!(await video.canDecode())) throw unsupportedFile();
+  const audio = await input.getPrimaryAudioTrack();
+  if (!(await video.canDecode()) || (audio && !(await audio.canDecode()))) throw unsupportedFile();
 
   const seconds = await input.computeDuration();
   const durationMs = Math.round((seconds - Math.max(0, await input.getFirstTimestamp())) * SECOND);
