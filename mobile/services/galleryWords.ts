@@ -1,6 +1,14 @@
-import type { PastEvent } from '@nightlife/contract';
+import type { GalleryOutline, PastEvent } from '@nightlife/contract';
+import { FileFault } from '@/services/device/mediaFiles.types';
+import { errorMessage } from '@/services/errorMessages';
+import { formatDate, formatInstant } from '@/services/format';
 import { i18n } from '@/services/i18n';
 import { joinFacts } from '@/services/venueWords';
+
+const HOUR = 3_600_000;
+
+/** Sound checks and queues are shot before the doors open. */
+const HOURS_BEFORE = 6;
 
 /** 240 photos · 3 videos */
 export function describeCounts({
@@ -14,3 +22,28 @@ export function describeCounts({
     videoCount > 0 && i18n.t('gallery.videoCount', { count: videoCount }),
   );
 }
+
+/** 11 PM, with the day when it is not within the event's own night and the morning after. */
+export function describeHour(hour: string, { startsAt, timeZone }: GalleryOutline): string {
+  const time = formatInstant(hour, { hour: 'numeric', timeZone });
+  const sinceStart = Date.parse(hour) - Date.parse(startsAt);
+  const thatNight = sinceStart > -HOURS_BEFORE * HOUR && sinceStart < (23 - HOURS_BEFORE) * HOUR;
+  return thatNight ? time : joinFacts(formatDate(hour, timeZone), time);
+}
+
+export function describeUploads({
+  added,
+  duplicates,
+  failed,
+}: Record<'added' | 'duplicates' | 'failed', number>): string {
+  return joinFacts(
+    i18n.t('gallery.upload.added', { count: added }),
+    duplicates > 0 && i18n.t('gallery.upload.duplicates', { count: duplicates }),
+    failed > 0 && i18n.t('gallery.upload.failures', { count: failed }),
+  );
+}
+
+export const describeItemFault = (error: unknown) =>
+  error instanceof FileFault
+    ? i18n.t(`gallery.save.problems.${error.problem}`)
+    : errorMessage(error);

@@ -29,7 +29,7 @@ export function GalleryStrip(scope: PastEventScope) {
       <FlatList
         horizontal
         data={items}
-        renderItem={({ item }) => <GalleryTile event={item} />}
+        renderItem={({ item }) => <GalleryCover event={item} />}
         initialNumToRender={3}
         windowSize={5}
         onEndReached={loadMore}
@@ -40,7 +40,7 @@ export function GalleryStrip(scope: PastEventScope) {
   );
 }
 
-function GalleryTile({ event }: { event: PastEvent }) {
+function GalleryCover({ event }: { event: PastEvent }) {
   const navigation = useNavigation();
   const day = formatDay(event.startsAt, event.timeZone);
   return (

@@ -1,10 +1,13 @@
-import type {
-  GalleryItem,
-  GalleryOutline,
-  GallerySpan,
-  Media,
-  PastEvent,
+import {
+  limits,
+  type GalleryItem,
+  type GalleryOutline,
+  type GallerySpan,
+  type Media,
+  type PastEvent,
 } from '@nightlife/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '@/services/api';
 import { evictImages } from '@/services/device/imageCache';
 import { patchEntity, removeEntity } from './entities';
 import { queryClient } from './queryClient';
@@ -15,9 +18,34 @@ export const galleryKeys = {
   item: (id: string) => ['galleryItem', id] as const,
   outline: (eventId: string) => ['gallery', eventId, 'outline'] as const,
   spans: (eventId: string) => ['gallery', eventId, 'span'] as const,
-  span: (eventId: string, { cursor, until }: GallerySpan, kind?: Media['kind']) =>
-    [...galleryKeys.spans(eventId), until, cursor, kind ?? 'all'] as const,
 };
+
+/** About half of the room for offline copies, so that a long scroll cannot push the feed out. */
+const MOST_ITEMS_CACHED = 750;
+
+function dropOldSpans() {
+  const newestFirst = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['gallery'], predicate: ({ queryKey }) => queryKey[2] === 'span' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  let room = MOST_ITEMS_CACHED;
+  for (const query of newestFirst) {
+    room -= (query.state.data as GalleryItem[] | undefined)?.length ?? 0;
+    const inUse = query.getObserversCount() > 0 || query.state.fetchStatus !== 'idle';
+    if (room < 0 && !inUse) queryClient.getQueryCache().remove(query);
+  }
+}
+
+export const spanQuery = (eventId: string, { cursor, until }: GallerySpan, kind?: Media['kind']) =>
+  queryOptions({
+    queryKey: [...galleryKeys.spans(eventId), until, cursor, kind ?? 'all'],
+    async queryFn({ signal }) {
+      const query = { cursor: cursor ?? undefined, until, kind, limit: limits.maxPage };
+      const { items } = await api.listGallery({ params: { id: eventId }, query, signal });
+      dropOldSpans();
+      return items;
+    },
+  });
 
 /** The counts, covers and requests that an addition or a removal changes. */
 export async function refreshGallery(eventId: string): Promise<void> {

@@ -25,17 +25,17 @@ export async function updateGallery(
   { params: { id: eventId }, body }: Received<typeof endpoints.updateGallery>,
 ) {
   const { coverItemId, credit } = body;
-  const inGallery = (which: SQL) => and(eq(galleryItems.eventId, eventId), which);
   await inTransaction(ctx, async (tx) => {
     await requireTeam(tx, eventId);
     if (coverItemId) {
-      if (!(await tx.db.$count(galleryItems, inGallery(eq(galleryItems.id, coverItemId))))) {
+      if ((await requireEditable(tx, coverItemId)).eventId !== eventId) {
         throw invalidField('coverItemId', 'invalid', 'Choose the cover from this gallery.');
       }
       await tx.db.update(galleries).set({ coverItemId }).where(eq(galleries.eventId, eventId));
     }
     if (credit !== undefined) {
-      await setCredit(tx, inGallery(eq(galleryItems.uploaderId, tx.viewer.id)), credit);
+      const own = and(eq(galleryItems.eventId, eventId), eq(galleryItems.uploaderId, tx.viewer.id));
+      await setCredit(tx, own, credit);
     }
   });
   return readOutline(ctx, eventId);
