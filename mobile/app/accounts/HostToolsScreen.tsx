@@ -5,9 +5,11 @@ import { ManagedEventList } from '@/components/events/ManagedEventList';
 import { hostFilter, HostMenu } from '@/components/teams/HostMenu';
 import { Button, EmptyState, Pending, Screen } from '@/components/ui';
 import { useMyHosts } from '@/hooks/teams/useMyHosts';
+import { useFreshTeams } from '@/hooks/teams/useTeamChange';
 
 export default function HostToolsScreen({ route, navigation }: ScreenProps<'HostTools'>) {
   const { t } = useTranslation();
+  useFreshTeams();
   const query = useMyHosts();
   const host = query.data?.find(({ id }) => id === route.params.id);
 

@@ -7,9 +7,11 @@ import { Avatar, EmptyState, MenuGroup, MenuRow, Pending, Screen } from '@/compo
 import { useMe } from '@/hooks/session';
 import { useMyInvitations } from '@/hooks/teams/useInvitations';
 import { useMyHosts } from '@/hooks/teams/useMyHosts';
+import { useFreshTeams } from '@/hooks/teams/useTeamChange';
 
 export default function OrganiserScreen({ navigation }: ScreenProps<'Organiser'>) {
   const { t } = useTranslation();
+  useFreshTeams();
   const query = useMyHosts();
   const hosts = query.data;
   const invitations = useMyInvitations().data ?? [];

@@ -1,9 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { queryClient } from '@/services/cache';
 import { showError } from '@/services/errorMessages';
 import { refreshMe } from '../session';
 
 export const refreshTeams = () => queryClient.invalidateQueries({ queryKey: ['teams'] });
+
+const refreshOnReturn = () => void refreshTeams();
+
+/** For a screen that stays mounted under the editors that it opens. */
+export const useFreshTeams = () => useFocusEffect(refreshOnReturn);
 
 /** Joining or leaving changes the user's roles, and what they may do on screens already loaded. */
 export async function refreshAccess(): Promise<void> {

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import {
   deactivate,
@@ -200,4 +201,26 @@ test('a push service that hangs, then fails, holds up no request and loses no no
   fail(new Error('The service is down'));
   await eventually(() => pushesTo('unlucky')).toMatchObject([{ text: 'Special: Second' }]);
   expect(await kindsFor(fan)).toEqual(['special', 'special']);
+});
+
+test('an audience of several batches is told once each, with three deliveries racing', async () => {
+  const { venue, postSpecial } = await followedVenue();
+  await server.db.execute(sql`
+    with crowd as (
+      insert into users (name, email, mobile, dob, created_at)
+      select 'Fan', 'fan' || n, 'fan' || n, '1990-01-01', '2027-01-01' from generate_series(1, 1100) n
+      returning id),
+    following as (
+      insert into follows (user_id, target_type, target_id, created_at)
+      select id, 'venue', ${venue.id}, '2027-01-01' from crowd),
+    signed_in as (
+      insert into sessions (user_id, token_hash, last_used_at)
+      select id, id, ${inHours(0)} from crowd returning id)
+    insert into push_devices (session_id, token) select id, 'crowd ' || id from signed_in`);
+  await postSpecial();
+  await Promise.all([server.runSweeps(), server.runSweeps()]);
+  const crowdTokens = () =>
+    pushes.map(({ token }) => token).filter((token) => token.startsWith('crowd'));
+  await eventually(() => new Set(crowdTokens()).size).toBe(1100);
+  expect(crowdTokens()).toHaveLength(1100);
 });
