@@ -3,7 +3,8 @@ import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 export const PHOTO_SIZES = {
-  'photo.jpg': { edge: 4096, quality: 85 },
+  // Optimised coding would double the time and memory that this size takes, to save about 1%.
+  'photo.jpg': { edge: 4096, quality: 85, optimiseCoding: false },
   'display.jpg': { edge: 1600, quality: 80 },
   'thumb.jpg': { edge: 640, quality: 75 },
 };
@@ -23,10 +24,10 @@ export function writeSize(
   name: keyof typeof PHOTO_SIZES,
   { isGraphic = false } = {},
 ) {
-  const { edge, quality } = PHOTO_SIZES[name];
+  const { edge, ...encoding } = PHOTO_SIZES[name];
   return within(image, edge)
     .flatten({ background: 'white' })
-    .jpeg({ quality, chromaSubsampling: isGraphic ? '4:4:4' : '4:2:0' })
+    .jpeg({ ...encoding, chromaSubsampling: isGraphic ? '4:4:4' : '4:2:0' })
     .toFile(join(folder, name));
 }
 
