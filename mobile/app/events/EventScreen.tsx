@@ -1,5 +1,6 @@
 import { eventPhase, isOpenPhase, type NightEvent } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
@@ -10,6 +11,7 @@ import { RsvpBanner } from '@/components/events/RsvpBanner';
 import { WithEvent } from '@/components/events/WithEvent';
 import { TicketTypeRow } from '@/components/tickets/TicketTypeRow';
 import { Button, DetailHeader, DetailScreen, MenuGroup, Notice, Tag, Text } from '@/components/ui';
+import { MediaViewer } from '@/components/viewer/MediaViewer';
 import { spacing } from '@/constants/theme';
 import { useNow, useOnline } from '@/hooks/data';
 import { useEventActions } from '@/hooks/events/useEventActions';
@@ -28,6 +30,8 @@ function EventDetail({ event }: { event: NightEvent }) {
   const { save, share } = useEventActions(event);
   const phase = eventPhase(event, now);
   const picture = pictureOf(event);
+  const photos = picture ? [picture] : [];
+  const [viewing, setViewing] = useState<number | null>(null);
   const ticketed = event.ticketTypes.length > 0;
 
   return (
@@ -36,7 +40,7 @@ function EventDetail({ event }: { event: NightEvent }) {
       actions={phase === 'draft' ? [] : [save, share]}
       footer={isOpenPhase(phase) && ticketed && <BuyButton event={event} />}
     >
-      <DetailHeader photos={picture ? [picture] : []}>
+      <DetailHeader photos={photos} onPhotoPress={setViewing}>
         <View style={styles.heading}>
           <Text variant="chip" color={phase === 'on_now' ? 'success' : 'accent'}>
             {whenText(event, now)}
@@ -73,6 +77,7 @@ function EventDetail({ event }: { event: NightEvent }) {
         )}
         <EventLinks event={event} phase={phase} />
       </View>
+      <MediaViewer items={photos} index={viewing} onClose={() => setViewing(null)} />
     </DetailScreen>
   );
 }

@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/app/navigation/params';
 import { AdmittedCount } from '@/components/door/AdmittedCount';
 import { ResultFlood } from '@/components/door/ResultFlood';
 import { Viewfinder } from '@/components/door/Viewfinder';
-import { Button, DarkScope, Notice, Screen, Text } from '@/components/ui';
+import { Button, DarkScope, Notice, Screen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useOnline } from '@/hooks/data';
 import { useDoor } from '@/hooks/door/useDoor';
@@ -60,10 +60,12 @@ function Scanner({ eventId, onActivity }: { eventId: string; onActivity: () => v
         >
           <AdmittedCount count={admittedCount} />
           {!!trouble && <Notice tone="danger" text={trouble} />}
-          <Viewfinder inFront={inFront} torch={torch} onCode={see} />
-          <Text variant="post" color="onDarkMuted" align="center" aria-live="polite">
-            {t(state.step === 'checking' ? 'events.door.checking' : 'events.door.aim')}
-          </Text>
+          <Viewfinder
+            inFront={inFront}
+            torch={torch}
+            checking={state.step === 'checking'}
+            onCode={see}
+          />
           <View style={styles.tools}>
             <Button
               grow

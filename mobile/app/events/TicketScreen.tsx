@@ -63,17 +63,24 @@ function OrderTickets({ opened, tickets }: { opened: Ticket; tickets: Ticket[] }
   return (
     <ScreenScroll contentContainerStyle={styles.content}>
       <View style={styles.poster}>
-        <EventPicture picture={event.picture} style={[StyleSheet.absoluteFill, styles.picture]} />
+        <EventPicture
+          blurred
+          picture={event.picture}
+          style={[StyleSheet.absoluteFill, styles.picture]}
+        />
         <View style={styles.caption}>
-          <Text variant="detailTitle" color="white" role="heading" numberOfLines={2}>
-            {event.title}
-          </Text>
-          <Text variant="chip" color="white">
-            {whenText(event, now)}
-          </Text>
-          <Text color="white" numberOfLines={1}>
-            {event.venueName}
-          </Text>
+          <EventPicture picture={event.picture} style={styles.flyer} />
+          <View style={styles.words}>
+            <Text variant="cardTitle" color="white" role="heading" numberOfLines={2}>
+              {event.title}
+            </Text>
+            <Text variant="chip" color="white">
+              {whenText(event, now)}
+            </Text>
+            <Text color="white" numberOfLines={1}>
+              {event.venueName}
+            </Text>
+          </View>
         </View>
       </View>
       <TicketPager tickets={tickets} startAt={tickets.indexOf(opened)} />
@@ -99,9 +106,13 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
   poster: { zIndex: 1, marginHorizontal: spacing.md, borderRadius: radii.card, ...shadows.cover },
   picture: { borderRadius: radii.card },
+  flyer: { width: 72, height: 90, borderRadius: radii.thumb },
+  words: { flex: 1, gap: 2 },
   caption: {
-    gap: 2,
-    padding: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },

@@ -37,5 +37,11 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...shadows.row,
   },
-  disc: { padding: 8, borderRadius: radii.pill },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 }));

@@ -2,7 +2,7 @@ import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, Text } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useCamera } from '@/hooks/door/useCamera';
 import { themedStyles, useTheme } from '@/hooks/theme';
@@ -14,11 +14,12 @@ interface Props {
   /** The camera runs only while its screen is in front. */
   inFront: boolean;
   torch: boolean;
+  checking?: boolean;
   /** Called many times a second while a code is in view. On the web the first one given is kept. */
   onCode: (code: string) => void;
 }
 
-export function Viewfinder({ inFront, torch, onCode }: Props) {
+export function Viewfinder({ inFront, torch, checking, onCode }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -50,21 +51,26 @@ export function Viewfinder({ inFront, torch, onCode }: Props) {
     );
   }
   return (
-    <View style={styles.square}>
-      {camera.ready && inFront ? (
-        <CameraView
-          facing="back"
-          enableTorch={torch}
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onCode(data)}
-          onMountError={() => setMountFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <ActivityIndicator color={colors.white} aria-label={t('common.loading')} />
-      )}
-      <View style={styles.frame} />
-    </View>
+    <>
+      <View style={styles.square}>
+        {camera.ready && inFront ? (
+          <CameraView
+            facing="back"
+            enableTorch={torch}
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onCode(data)}
+            onMountError={() => setMountFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <ActivityIndicator color={colors.white} aria-label={t('common.loading')} />
+        )}
+        <View style={styles.frame} />
+      </View>
+      <Text variant="post" color="onDarkMuted" align="center" aria-live="polite">
+        {t(checking ? 'events.door.checking' : 'events.door.aim')}
+      </Text>
+    </>
   );
 }
 

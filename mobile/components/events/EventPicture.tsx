@@ -4,16 +4,26 @@ import { Gradient, Picture } from '@/components/ui';
 
 export const pictureOf = ({ flyer, venue }: NightEvent) => flyer ?? venue.cover;
 
+/** Where a flyer tends to have its title. */
+const ABOVE_THE_MIDDLE = { left: '50%', top: '36%' };
+
 interface Props {
   picture: Media | null;
+  /** Only its colours, to put words on. */
+  blurred?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function EventPicture({ picture, style }: Props) {
+export function EventPicture({ picture, blurred, style }: Props) {
   return (
     <View style={[styles.frame, style]}>
       {picture ? (
-        <Picture source={picture} style={StyleSheet.absoluteFill} />
+        <Picture
+          source={picture}
+          blurRadius={blurred ? 30 : 0}
+          contentPosition={ABOVE_THE_MIDDLE}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Gradient name="cover" />
       )}

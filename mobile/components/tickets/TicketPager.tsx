@@ -7,7 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useColumnWidth, useReducedMotion } from '@/hooks/theme';
 import { TicketStub, TUCK } from './TicketStub';
 
-const SIDE = 24;
+const SIDE = 20;
 
 /** The tickets of one order, one to a page. */
 export function TicketPager({ tickets, startAt }: { tickets: Ticket[]; startAt: number }) {

@@ -13,13 +13,15 @@ import { StandingBadge } from './StandingBadge';
 /** How far the stub is tucked under the poster. */
 export const TUCK = 28;
 
-const CODE_MARGIN = 22;
+/** A code of 33 modules wants 4 clear ones on each side. */
+const QUIET_SHARE = 4 / 41;
 
 export function TicketStub({ ticket, width }: { ticket: Ticket; width: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const standing = standingOf(ticket, useNow());
+  const quiet = Math.round(width * QUIET_SHARE);
   const notes = {
     valid: t('events.ticket.show'),
     used: t('events.ticket.usedAt', {
@@ -31,11 +33,16 @@ export function TicketStub({ ticket, width }: { ticket: Ticket; width: number })
 
   return (
     <View style={[styles.stub, { width }]}>
-      <View accessible role="img" aria-label={t('events.ticket.code')} style={styles.code}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('events.ticket.code')}
+        style={[styles.code, { padding: quiet, paddingTop: TUCK + quiet }]}
+      >
         <View style={standing !== 'valid' && styles.spent}>
           <QRCode
             value={ticket.code}
-            size={width - 2 * CODE_MARGIN}
+            size={width - 2 * quiet}
             color={colors.black}
             backgroundColor={colors.white}
           />
@@ -56,8 +63,8 @@ export function TicketStub({ ticket, width }: { ticket: Ticket; width: number })
 
 const useStyles = themedStyles(({ colors }) => ({
   stub: { borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.card },
-  // Black on white in the dark scheme too: scanners need the contrast and the quiet margin.
-  code: { padding: CODE_MARGIN, paddingTop: TUCK + CODE_MARGIN, backgroundColor: colors.white },
+  // Black on white in the dark scheme too: scanners need the contrast.
+  code: { backgroundColor: colors.white },
   spent: { opacity: 0.55 },
   facts: {
     gap: 2,

@@ -14,8 +14,10 @@ import {
 import { useEventSaver, useVenueTimeZone } from '@/hooks/events/useEventTools';
 import { useZodForm } from '@/hooks/forms';
 import { ApiError } from '@/services/api';
+import { now } from '@/services/clock';
 import { errorMessage } from '@/services/errorMessages';
 import { zoneName } from '@/services/events/wording';
+import { confirm } from '@/services/overlays';
 import { eventFormSchema, type EventForm, type EventRequest } from '@/utils/eventForm';
 import { MoodChips } from '../MoodChips';
 import { HostFields } from './HostFields';
@@ -52,10 +54,22 @@ export function EventEditor({ initial, editing, source, onSaved }: Props) {
     setFailure(errorMessage(error));
   }
 
+  /** A night in the past may be put up for its photos, but is more often a mistyped date. */
+  const isMeant = async ({ endsAt }: EventRequest) =>
+    new Date(endsAt) > now() ||
+    confirm({
+      title: t('events.editor.pastTitle'),
+      body: t('events.editor.pastBody'),
+      confirmLabel: t('events.editor.publish'),
+    });
+
   function save(status: EventRequest['status']) {
     setFailure(null);
     void form.handleSubmit(
-      (request) => saveEvent({ ...request, status }).then(onSaved, showRefusal),
+      async (request) => {
+        if (status === 'published' && !isLive && !(await isMeant(request))) return;
+        await saveEvent({ ...request, status }).then(onSaved, showRefusal);
+      },
       () => setFailure(t('events.editor.check')),
     )();
   }
