@@ -1,9 +1,8 @@
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { transport } from './transport';
 import { uploadFile, waitUntilConverted } from './upload';
 
 jest.mock('./transport');
-global.FormData = NativeFormData;
+global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 const file = { uri: 'file:///cache/a.heic', name: 'a.heic', mimeType: 'image/heic' };
 const send = jest.mocked(transport);
