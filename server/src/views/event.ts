@@ -107,13 +107,14 @@ export function eventView(ctx: Context, { stock, selling, ...stored }: StoredEve
   };
 }
 
+// The subquery hides how many ids there are, so that one plan serves them all.
 const selectVisible = statement<
   { ids: string[]; viewerId: string; now: Date },
   { event: StoredEvent }
 >(
   ({ ids, viewerId, now }) => sql`
     select ${storedEvent(sql`events.id`, viewerId, now)} as event
-    from unnest(${ids}::uuid[]) with ordinality asked (id, position) join events using (id)
+    from unnest((select ${ids}::uuid[])) with ordinality asked (id, position) join events using (id)
     where ${eventVisible(viewerId)} order by asked.position`,
 );
 

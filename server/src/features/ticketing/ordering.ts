@@ -6,8 +6,9 @@ import { orders } from '../../core/database/schema';
 import { onlyRow } from '../../core/database/statement';
 import { notFound } from '../../core/refusal';
 import { lockEvent } from '../../rules/ticketLocks';
-import { fulfil, requireGateway } from './payment';
-import { linesFor, obstacleTo, readOffer, releaseHolds, shiftStock } from './stock';
+import { holdStock, recordPayment } from './orderWrites';
+import { requireGateway } from './payment';
+import { linesFor, obstacleTo, readOffer, releaseHolds } from './stock';
 import { readOrder } from './wallet';
 
 async function quote(ctx: ViewerContext, { eventId, items }: NewOrder) {
@@ -28,22 +29,13 @@ export async function placeOrder(ctx: ViewerContext, wanted: NewOrder) {
   const orderId = await inTransaction(ctx, async (tx) => {
     await lockEvent(tx, eventId);
     await releaseHolds(tx, eventId, tx.viewer.id);
-    const order = onlyRow(
-      await tx.db
-        .insert(orders)
-        .values({
-          ...(await quote(tx, wanted)),
-          userId: tx.viewer.id,
-          eventId,
-          status: 'pending',
-          createdAt: tx.now,
-          expiresAt: after(tx.now, limits.holdMinutes * MINUTE),
-        })
-        .returning(),
-    );
-    await shiftStock(tx, order.lines, { held: 1 });
-    if (order.totalMinor === 0) await fulfil(tx, order, null);
-    return order.id;
+    const priced = await quote(tx, wanted);
+    const expiresAt = after(tx.now, limits.holdMinutes * MINUTE);
+    const id = await holdStock(tx, { ...priced, userId: tx.viewer.id, eventId, expiresAt });
+    if (priced.totalMinor === 0) {
+      await recordPayment(tx, { orderId: id, paymentRef: null, wasHeld: true, fulfilled: true });
+    }
+    return id;
   });
   return readOrder(ctx, orderId);
 }

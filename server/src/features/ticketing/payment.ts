@@ -1,13 +1,15 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { before, MINUTE } from '../../core/clock';
 import { afterCommit, inTransaction, type Context, type ViewerContext } from '../../core/context';
-import { orders, receipts, tickets } from '../../core/database/schema';
-import { onlyRow } from '../../core/database/statement';
+import { orders } from '../../core/database/schema';
+import { onlyRow, statement } from '../../core/database/statement';
 import type { PaymentGateway } from '../../core/ports/payments';
 import { Refusal } from '../../core/refusal';
 import { lockEvent } from '../../rules/ticketLocks';
+import { eventSelling } from '../../rules/visibility/events';
+import { recordPayment } from './orderWrites';
 import { chargeOf, sendOwedRefunds } from './refunds';
-import { obstacleTo, readOffer, releaseHolds, shiftStock } from './stock';
+import { obstacleTo, readOffer, releaseHolds } from './stock';
 import { readOrder } from './wallet';
 
 type OrderRow = typeof orders.$inferSelect;
@@ -22,59 +24,34 @@ export function requireGateway({ ports }: Context): PaymentGateway {
   );
 }
 
-async function recordPayment(tx: Context, orderId: string, outcome: Partial<OrderRow>) {
-  await tx.db
-    .update(orders)
-    .set({ ...outcome, paidAt: tx.now, paymentAskedAt: null })
-    .where(eq(orders.id, orderId));
-  await tx.db.insert(receipts).values({ orderId, issuedAt: tx.now });
-}
+const selectStanding = statement<
+  { id: string; now: Date },
+  Pick<OrderRow, 'status' | 'userId'> & { live: boolean; selling: boolean }
+>(
+  ({ id, now }) => sql`
+    select orders.status, user_id as "userId", ${eventSelling(now)} as selling,
+      orders.status = 'pending' and expires_at > ${now} as live
+    from orders join events on events.id = event_id where orders.id = ${id}`,
+);
 
-/** Turns an order into tickets and a receipt. Needs the event's lock. */
-export async function fulfil(tx: Context, order: OrderRow, paymentRef: string | null) {
-  await shiftStock(tx, order.lines, { held: order.status === 'pending' ? -1 : 0, sold: 1 });
-  await recordPayment(tx, order.id, { status: 'paid', paymentRef });
-  await tx.db.insert(tickets).values(
-    order.lines.flatMap(({ ticketTypeId, name, quantity }) =>
-      Array.from({ length: quantity }, () => ({
-        orderId: order.id,
-        eventId: order.eventId,
-        ticketTypeId,
-        typeName: name,
-        holderId: order.userId,
-        status: 'valid' as const,
-      })),
-    ),
-  );
-}
-
-async function giveBack(tx: Context, order: OrderRow, paymentRef: string) {
-  if (order.status === 'pending') await shiftStock(tx, order.lines, { held: -1 });
-  await recordPayment(tx, order.id, {
-    status: 'refunded',
-    paymentRef,
-    refundedAt: tx.now,
-    refundOwed: true,
-  });
-  afterCommit(tx, (ctx) => sendOwedRefunds(ctx, eq(orders.id, order.id)));
-}
-
-async function canFulfil(tx: Context, order: OrderRow): Promise<boolean> {
+async function isSellableAfresh(tx: Context, order: OrderRow): Promise<boolean> {
   const offer = await readOffer(tx, order);
-  if (!offer.selling || order.userId === null) return false;
-  // A live hold is a promise. Without one, the order must be sellable afresh.
-  if (order.status === 'pending') return true;
   return offer.stock[0]?.currency === order.currency && !obstacleTo(order.lines, offer, tx.now);
 }
 
 /** A confirmed payment ends as tickets or as a refund, once. */
-function settle(ctx: Context, { id, eventId }: OrderRow, paymentRef: string) {
+function settle(ctx: Context, order: OrderRow, paymentRef: string) {
+  const { id, eventId } = order;
   return inTransaction(ctx, async (tx) => {
     await lockEvent(tx, eventId);
-    await releaseHolds(tx, eventId);
-    const order = onlyRow(await tx.db.select().from(orders).where(eq(orders.id, id)));
-    if (!UNPAID.includes(order.status)) return;
-    await ((await canFulfil(tx, order)) ? fulfil : giveBack)(tx, order, paymentRef);
+    const { status, userId, live, selling } = onlyRow(
+      await selectStanding(tx.db, { id, now: tx.now }),
+    );
+    if (!UNPAID.includes(status)) return;
+    if (!live) await releaseHolds(tx, eventId);
+    const fulfilled = selling && userId !== null && (live || (await isSellableAfresh(tx, order)));
+    await recordPayment(tx, { orderId: id, paymentRef, wasHeld: live, fulfilled });
+    if (!fulfilled) afterCommit(tx, (later) => sendOwedRefunds(later, eq(orders.id, id)));
   });
 }
 

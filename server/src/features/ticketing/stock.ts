@@ -1,9 +1,16 @@
 import { limits, ticketCountOf, type NewOrder, type OrderLine } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { statement } from '../../core/database/statement';
+import { statement, type Operand } from '../../core/database/statement';
 import { found, invalidField, Refusal } from '../../core/refusal';
-import { salesAreOpen, stockOf, type Stock } from '../../rules/ticketStock';
+import {
+  buyersOrders,
+  lapsedOrders,
+  linesIn,
+  salesAreOpen,
+  stockOf,
+  type Stock,
+} from '../../rules/ticketStock';
 import { eventSelling, eventVisible } from '../../rules/visibility/events';
 
 // Every write here needs the event's lock.
@@ -21,16 +28,15 @@ export interface Offer {
   freeTicketsTaken: number;
 }
 
-const selectOffer = statement<Buying & { now: Date }, Offer>(
-  ({ eventId, userId, now }) => sql`
+const selectOffer = statement<Buying & { now: Date }, Offer>(({ eventId, userId, now }) => {
+  const event = sql`events.id`;
+  return sql`
     select ${eventVisible(userId)} as visible, ${eventSelling(now)} as selling,
-      ${stockOf(sql`events.id`, userId, now)} as stock,
-      (select coalesce(sum(line.quantity), 0)::int
-        from orders, jsonb_to_recordset(lines) line ("priceMinor" bigint, quantity int)
-        where user_id = ${userId} and event_id = events.id and orders.status = 'paid'
-          and line."priceMinor" = 0) as "freeTicketsTaken"
-    from events where id = ${eventId}`,
-);
+      ${stockOf(event, userId, now)} as stock,
+      (select coalesce(sum(quantity), 0)::int from ${linesIn(buyersOrders(userId, event, 'paid'))} line
+        where "priceMinor" = 0) as "freeTicketsTaken"
+    from events where id = ${eventId}`;
+});
 
 export const readOffer = async ({ db, now }: Context, { eventId, userId }: Buying) =>
   found((await selectOffer(db, { eventId, userId, now }))[0], 'event');
@@ -71,35 +77,27 @@ export function obstacleTo(
   }
 }
 
-const shift = statement<{ lines: string; held: number; sold: number }, unknown>(
-  ({ lines, held, sold }) => sql`
-    update ticket_types
-    set held = held + line.quantity * ${held}, sold = sold + line.quantity * ${sold}
-    from jsonb_to_recordset(${lines}::text::jsonb) line ("ticketTypeId" uuid, quantity int)
-    where id = line."ticketTypeId"`,
-);
-
-/** Adds (1) or takes away (-1) the lines' quantities from each count. */
-export const shiftStock = (tx: Context, lines: OrderLine[], { held = 0, sold = 0 }) =>
-  shift(tx.db, { lines: JSON.stringify(lines), held, sold });
+/** The update that adds (1) or takes away (-1) the quantities in `orders` from each count. */
+export const shiftStock = (
+  orders: string,
+  by: { held: Operand<number>; sold: Operand<number> },
+) => sql`
+  update ticket_types
+  set held = held + moved.quantity * ${by.held}::int, sold = sold + moved.quantity * ${by.sold}::int
+  from (
+    select "ticketTypeId", sum(quantity) as quantity
+    from ${linesIn(sql`select lines from ${sql.raw(orders)}`)} line group by 1) moved
+  where event_id = (select event_id from ${sql.raw(orders)} limit 1) and id = moved."ticketTypeId"`;
 
 const release = statement<Buying & { now: Date }, unknown>(
   ({ eventId, userId, now }) => sql`
     with released as (
       update orders set status = 'failed'
       where id = any(array(
-        select id from orders
-        where event_id = ${eventId} and status = 'pending' and expires_at <= ${now}
-        union
-        select id from orders
-        where event_id = ${eventId} and user_id = ${userId} and status = 'pending'))
-      returning lines)
-    update ticket_types set held = held - freed.quantity
-    from (
-      select line."ticketTypeId", sum(line.quantity) as quantity
-      from released, jsonb_to_recordset(lines) line ("ticketTypeId" uuid, quantity int)
-      group by 1) freed
-    where id = freed."ticketTypeId"`,
+        select id from (${lapsedOrders(eventId, now)}) lapsed
+        union all select id from (${buyersOrders(userId, eventId, 'pending')}) replaced))
+      returning event_id, lines)
+    ${shiftStock('released', { held: -1, sold: 0 })}`,
 );
 
 /**

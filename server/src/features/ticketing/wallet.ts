@@ -12,7 +12,7 @@ import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
 import { cutPage, decodeCursor } from '../../core/cursor';
 import { events, orders, receipts, tickets } from '../../core/database/schema';
-import { selectRows } from '../../core/database/statement';
+import { isoInstant, selectRows, statement } from '../../core/database/statement';
 import { found } from '../../core/refusal';
 import { eventBriefView, storedEventBrief, type StoredEventBrief } from '../../views/event';
 import { ticketCode } from './ticketCode';
@@ -22,60 +22,45 @@ interface Paging {
   limit: number;
 }
 
-const orderWithEvent = { order: orders, event: storedEventBrief(sql`orders.event_id`) };
+type StoredTicket = Omit<Ticket, 'code' | 'event'>;
+type StoredOrder = Omit<Order, 'event' | 'tickets'> & { event: StoredEventBrief };
 
-const ticketView = (
-  ctx: ViewerContext,
-  ticket: typeof tickets.$inferSelect,
-  event: StoredEventBrief,
-): Ticket => ({
-  id: ticket.id,
-  orderId: ticket.orderId,
-  eventId: ticket.eventId,
-  ticketTypeId: ticket.ticketTypeId,
-  ticketType: ticket.typeName,
-  holderId: ctx.viewer.id,
+const storedTicket = sql<StoredTicket>`json_build_object('id', tickets.id, 'orderId', order_id,
+  'eventId', tickets.event_id, 'ticketTypeId', ticket_type_id, 'ticketType', type_name,
+  'holderId', holder_id, 'status', tickets.status, 'usedAt', ${isoInstant(sql`used_at`)})`;
+
+const ticketView = (ctx: ViewerContext, ticket: StoredTicket, event: StoredEventBrief): Ticket => ({
+  ...ticket,
   code: ticketCode(ctx, ticket.id),
-  status: ticket.status,
-  usedAt: ticket.usedAt?.toISOString() ?? null,
   event: eventBriefView(ctx, event),
 });
 
-const chargeView = (
-  ctx: ViewerContext,
-  order: typeof orders.$inferSelect,
-  event: StoredEventBrief,
-) => ({
-  currency: order.currency,
-  subtotalMinor: order.totalMinor - order.feeMinor,
-  feeMinor: order.feeMinor,
-  totalMinor: order.totalMinor,
-  simulated: order.simulated,
-  refundedAt: order.refundedAt?.toISOString() ?? null,
-  event: eventBriefView(ctx, event),
-});
+/** What an order and its receipt both say. */
+const chargeFields = sql`'currency', currency, 'subtotalMinor', total_minor - fee_minor,
+  'feeMinor', fee_minor, 'totalMinor', total_minor, 'simulated', simulated,
+  'refundedAt', ${isoInstant(sql`refunded_at`)}, 'event', ${storedEventBrief(sql`orders.event_id`)}`;
 
-export async function readOrder(ctx: ViewerContext, orderId: string): Promise<Order> {
-  const [row] = await ctx.db
-    .select(orderWithEvent)
-    .from(orders)
-    .where(and(eq(orders.id, orderId), eq(orders.userId, ctx.viewer.id)));
-  const { order, event } = found(row, 'order');
-  const issued = order.paidAt
-    ? await ctx.db.select().from(tickets).where(eq(tickets.orderId, orderId)).orderBy(tickets.seq)
-    : [];
-  const lapsed = order.status === 'pending' && order.expiresAt <= ctx.now;
+const selectOrder = statement<
+  { id: string; userId: string; now: Date },
+  { stored: StoredOrder; issued: StoredTicket[] }
+>(
+  ({ id, userId, now }) => sql`
+    select json_build_object('id', id, 'userId', user_id, 'eventId', event_id, 'items', lines,
+        'status', case when status = 'pending' and expires_at <= ${now} then 'failed' else status end,
+        'paymentRef', payment_ref, 'createdAt', ${isoInstant(sql`created_at`)},
+        'expiresAt', ${isoInstant(sql`expires_at`)}, ${chargeFields}) as stored,
+      (select coalesce(json_agg(${storedTicket} order by seq), '[]')
+        from tickets where order_id = orders.id) as issued
+    from orders where id = ${id} and user_id = ${userId}`,
+);
+
+export async function readOrder(ctx: ViewerContext, id: string): Promise<Order> {
+  const [row] = await selectOrder(ctx.db, { id, userId: ctx.viewer.id, now: ctx.now });
+  const { stored, issued } = found(row, 'order');
   return {
-    id: order.id,
-    userId: ctx.viewer.id,
-    eventId: order.eventId,
-    status: lapsed ? 'failed' : order.status,
-    items: order.lines,
-    ...chargeView(ctx, order, event),
-    paymentRef: order.paymentRef,
-    createdAt: order.createdAt.toISOString(),
-    expiresAt: order.expiresAt.toISOString(),
-    tickets: issued.map((ticket) => ticketView(ctx, ticket, event)),
+    ...stored,
+    event: eventBriefView(ctx, stored.event),
+    tickets: issued.map((ticket) => ticketView(ctx, ticket, stored.event)),
   };
 }
 
@@ -86,36 +71,34 @@ export async function listTickets(ctx: ViewerContext, { cursor, limit }: Paging)
     sql`((${events.startsAt}, ${events.id}, -${tickets.seq})
       < (${last[0]}::timestamptz, ${last[1]}::uuid, ${-last[2]}::bigint))`;
   const rows = await ctx.db
-    .select({ ticket: tickets, event: storedEventBrief(events.id) })
+    .select({ seq: tickets.seq, ticket: storedTicket, event: storedEventBrief(events.id) })
     .from(tickets)
     .innerJoin(events, eq(events.id, tickets.eventId))
     .where(and(eq(tickets.holderId, ctx.viewer.id), pastCursor))
     .orderBy(desc(events.startsAt), desc(events.id), tickets.seq)
     .limit(limit + 1);
   return cutPage(rows, limit, {
-    positionOf: ({ ticket, event }) => [event.startsAt, event.id, ticket.seq],
+    positionOf: ({ seq, event }) => [event.startsAt, event.id, seq],
     toItem: ({ ticket, event }) => ticketView(ctx, ticket, event),
   });
 }
 
+const storedReceipt = sql<Omit<Receipt, 'event'> & { event: StoredEventBrief }>`json_build_object(
+  'id', receipts.id, 'orderId', orders.id, 'lineItems', lines,
+  'issuedAt', ${isoInstant(sql`issued_at`)}, ${chargeFields})`;
+
 export async function listReceipts(ctx: ViewerContext, { cursor, limit }: Paging) {
   const last = decodeCursor(cursor, z.int());
   const rows = await ctx.db
-    .select({ receipt: receipts, ...orderWithEvent })
+    .select({ seq: receipts.seq, receipt: storedReceipt })
     .from(orders)
     .innerJoin(receipts, eq(receipts.orderId, orders.id))
     .where(and(eq(orders.userId, ctx.viewer.id), last ? lt(receipts.seq, last) : undefined))
     .orderBy(desc(receipts.seq))
     .limit(limit + 1);
   return cutPage(rows, limit, {
-    positionOf: ({ receipt }) => receipt.seq,
-    toItem: ({ receipt, order, event }): Receipt => ({
-      id: receipt.id,
-      orderId: order.id,
-      lineItems: order.lines,
-      ...chargeView(ctx, order, event),
-      issuedAt: receipt.issuedAt.toISOString(),
-    }),
+    positionOf: ({ seq }) => seq,
+    toItem: ({ receipt }): Receipt => ({ ...receipt, event: eventBriefView(ctx, receipt.event) }),
   });
 }
 
