@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { Command } from 'commander';
@@ -7,6 +6,7 @@ import { serverPath } from '../core/paths';
 import { Refusal } from '../core/refusal';
 import { nameOf, operate, operatorCommands } from './operatorCommands';
 import { runServer } from './runServer';
+import { uploadCommand } from './upload';
 
 const { version } = JSON.parse(readFileSync(serverPath('../package.json'), 'utf8')) as {
   version: string;
@@ -34,6 +34,8 @@ program
   .command('serve')
   .description('run the real server')
   .action(() => runServer('serve'));
+
+program.addCommand(uploadCommand);
 
 for (const definition of operatorCommands) {
   const command = program
