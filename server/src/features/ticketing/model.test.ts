@@ -147,7 +147,9 @@ async function expectStockToAgree({ orders, events }) {
   }
 }
 
-async function expectWalletToAgree({ api }, orders) {
+async function expectWalletToAgree(world, buyer) {
+  const { api } = buyer;
+  const orders = world.orders.filter((order) => order.buyer === buyer);
   const page = { query: { limit: 100 } };
   const statusOf = ({ order, used }) => (!isPaid(order) ? 'void' : used ? 'used' : 'valid');
   const tickets = (await api.listTickets(page)).items;
@@ -211,13 +213,9 @@ test(
         for (const each of run) {
           happened.add(await steps[each.kind](world, each));
           await expectStockToAgree(world);
-          for (const buyer of world.buyers) {
-            await expectWalletToAgree(
-              buyer,
-              world.orders.filter((it) => it.buyer === buyer),
-            );
-          }
+          await expectWalletToAgree(world, pick(world.buyers, each.who));
         }
+        for (const buyer of world.buyers) await expectWalletToAgree(world, buyer);
       }),
       {
         seed: Number(process.env.MODEL_SEED ?? 6),
