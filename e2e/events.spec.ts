@@ -51,6 +51,10 @@ test('the Events tab filters by night and mood, with what is on now apart', asyn
   const calendar = await readFile(await download.path(), 'utf8');
   expect(calendar).toContain('DTSTART:20270306T060000Z\r\n');
   expect(calendar).toContain('SUMMARY:Late Set\\, vol. 2\r\n');
+
+  await button(page, 'Back').click();
+  await world.setClock('2027-03-05T23:30:00-08:00');
+  await expect(button(page, /^Late Set.*On now/)).toBeVisible();
 });
 
 test('Acceptance check 8: tapping RSVP twice increases the count by 1 only', async ({ world }) => {

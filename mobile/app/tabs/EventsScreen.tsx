@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { eventPhase, type EventPhase } from '@nightlife/contract';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,8 @@ import { openPlaceSheet } from '@/components/location/placeSheetState';
 import { PagedList, Screen, ScreenScroll, SectionTitle } from '@/components/ui';
 import type { EmptyStateProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useEvents } from '@/hooks/events/useEventLists';
+import { useNow } from '@/hooks/data';
+import { refreshStaleLists, useEvents } from '@/hooks/events/useEventLists';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
 
 export default function EventsScreen() {
@@ -23,6 +25,13 @@ export default function EventsScreen() {
   const upcoming = useEvents(area && { ...area, mood, when });
   const includesNow = when === undefined || when === 'tonight';
   const onNow = useEvents(area && includesNow ? { ...area, mood, when: 'now' } : null);
+  useFocusEffect(refreshStaleLists);
+
+  // An event moves up when it starts and leaves when it ends, without waiting for a refresh.
+  const now = useNow();
+  const fetched = new Map([...onNow.items, ...upcoming.items].map((event) => [event.id, event]));
+  const inPhase = (phase: EventPhase) =>
+    [...fetched.values()].filter((event) => eventPhase(event, now) === phase);
 
   const empty: Omit<EmptyStateProps, 'icon'> =
     when || mood.length > 0
@@ -45,13 +54,14 @@ export default function EventsScreen() {
           <EventFilters value={filters} radiusKm={area.radiusKm} onChange={setFilters} />
           <PagedList
             query={upcoming}
+            data={inPhase('upcoming')}
             renderItem={({ item }) => <EventCard event={item} />}
             onRefresh={includesNow ? onNow.refresh : undefined}
             header={
               <>
                 <EventShelf
                   title={t('events.onNow')}
-                  events={onNow.items}
+                  events={inPhase('on_now')}
                   onEndReached={onNow.loadMore}
                 />
                 <SectionTitle

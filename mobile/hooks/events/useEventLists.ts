@@ -1,6 +1,7 @@
 import type { Endpoints, Sent } from '@nightlife/contract';
 import { usePagedQuery } from '@/hooks/data';
 import { api } from '@/services/api';
+import { queryClient } from '@/services/cache';
 
 export type EventFilter = NonNullable<Sent<Endpoints['listEvents']>['query']>;
 
@@ -16,6 +17,12 @@ export const useEvents = (filter: EventFilter | null) =>
     enabled: filter !== null,
     fetchPage: (cursor, signal) => api.listEvents({ query: { ...filter, cursor }, signal }),
   });
+
+/** For a tab, which stays mounted and so would otherwise never ask again. */
+export function refreshStaleLists(): void {
+  const lists = { queryKey: ['events', 'list'], type: 'active', stale: true } as const;
+  void queryClient.refetchQueries(lists, { cancelRefetch: false });
+}
 
 export const savedEventsKey = ['events', 'saved'];
 
