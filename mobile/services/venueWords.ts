@@ -1,5 +1,19 @@
-import { nightOf, type NextEvent, type Place, type Venue } from '@nightlife/contract';
-import { deviceLocale, formatDateTime, formatDay, formatInstant, formatTime } from './format';
+import {
+  nightOf,
+  type Interval,
+  type NextEvent,
+  type Place,
+  type Venue,
+} from '@nightlife/contract';
+import {
+  deviceLocale,
+  formatClockTime,
+  formatCount,
+  formatDateTime,
+  formatDay,
+  formatInstant,
+  formatTime,
+} from './format';
 import { i18n } from './i18n';
 
 const HOUR = 3_600_000;
@@ -63,3 +77,25 @@ export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
 
 export const placeDetail = ({ region, country }: Place) =>
   [region, country].filter(Boolean).join(', ');
+
+export const ratingWords = ({ ratingAvg, ratingCount }: Venue) =>
+  ratingCount
+    ? i18n.t('venues.rating.brief', {
+        average: formatRating(ratingAvg),
+        total: formatCount(ratingCount),
+      })
+    : i18n.t('venues.rating.noneBrief');
+
+export const priceWords = (level: number) =>
+  i18n.t('venues.facts.priceLevels', { returnObjects: true })[level - 1] ?? '';
+
+export function intervalWords({ open, close }: Interval): string {
+  if (open === close && open === '00:00') return i18n.t('venues.opening.allDay');
+  const [from, to] = [formatClockTime(open), formatClockTime(close)];
+  return open === close
+    ? i18n.t('venues.hours.dayFrom', { from })
+    : i18n.t('common.time.range', { from, to });
+}
+
+export const dayHoursWords = (intervals: Interval[] = []) =>
+  intervals.map(intervalWords).join('\n') || i18n.t('venues.opening.closed');

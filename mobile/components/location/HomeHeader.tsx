@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useSearchArea } from '@/hooks/location/useSearchArea';
+import { useUnreadCount } from '@/hooks/notifications/useNotifications';
 import { useMe } from '@/hooks/session';
 import { themedStyles } from '@/hooks/theme';
 import { formatDistance } from '@/services/distanceFormat';
@@ -17,6 +18,7 @@ export function HomeHeader({ right }: { right?: ReactNode }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const me = useMe();
+  const unread = useUnreadCount();
   const { area, label } = useSearchArea();
   return (
     <>
@@ -52,10 +54,11 @@ export function HomeHeader({ right }: { right?: ReactNode }) {
           />
         )}
         <Touchable
-          label={t('venues.header.profile')}
+          label={unread ? t('venues.header.unread', { count: unread }) : t('venues.header.profile')}
           onPress={() => navigation.navigate('Profile')}
         >
           <Avatar name={me?.name ?? ''} url={me?.avatarUrl} />
+          {unread > 0 && <View style={styles.unread} />}
         </Touchable>
       </View>
       <DemoOffer />
@@ -88,4 +91,15 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.glass,
   },
   words: { flexShrink: 1 },
+  unread: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 13,
+    height: 13,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.like,
+  },
 }));

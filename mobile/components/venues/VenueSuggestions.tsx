@@ -64,7 +64,7 @@ function Suggestion({ venue }: { venue: NearbyVenue }) {
 const OVERHANG = 24;
 
 const useStyles = themedStyles(({ colors }) => ({
-  title: { paddingHorizontal: spacing.gutter },
+  title: { marginTop: spacing.md, paddingHorizontal: spacing.gutter },
   row: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -1,0 +1,3 @@
+export { PinMap } from './PinMap';
+export { SearchMap } from './SearchMap';
+export { SpotMap } from './SpotMap';
