@@ -116,5 +116,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },
-  links: { gap: spacing.sm, padding: spacing.section, paddingTop: spacing.md },
+  links: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.md },
 }));

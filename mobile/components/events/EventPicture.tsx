@@ -22,7 +22,7 @@ export function EventPicture({ picture, blurred, style }: Props) {
           source={picture}
           blurRadius={blurred ? 30 : 0}
           contentPosition={ABOVE_THE_MIDDLE}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, blurred && styles.bleeding]}
         />
       ) : (
         <Gradient name="cover" />
@@ -31,4 +31,8 @@ export function EventPicture({ picture, blurred, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  // A blur fades at its edges, so they are kept outside the frame.
+  bleeding: { transform: [{ scale: 2.5 }] },
+});
