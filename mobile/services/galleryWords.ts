@@ -23,12 +23,14 @@ export function describeCounts({
   );
 }
 
-/** 11 PM, with the day when it is not within the event's own night and the morning after. */
-export function describeHour(hour: string, { startsAt, timeZone }: GalleryOutline): string {
-  const time = formatInstant(hour, { hour: 'numeric', timeZone });
+/** 11 PM, with its `day` when that is not the event's own night or the morning after. */
+export function wordHour(hour: string, { startsAt, timeZone }: GalleryOutline) {
   const sinceStart = Date.parse(hour) - Date.parse(startsAt);
   const thatNight = sinceStart > -HOURS_BEFORE * HOUR && sinceStart < (23 - HOURS_BEFORE) * HOUR;
-  return thatNight ? time : joinFacts(formatDate(hour, timeZone), time);
+  const time = formatInstant(hour, { hour: 'numeric', timeZone });
+  if (thatNight) return { time, full: time };
+  const day = formatInstant(hour, { day: 'numeric', month: 'short', timeZone });
+  return { time, day, full: joinFacts(formatDate(hour, timeZone), time) };
 }
 
 export function describeUploads({

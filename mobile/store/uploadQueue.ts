@@ -55,21 +55,19 @@ export function runUploadQueue(): () => void {
   async function run(job: UploadJob, signal: AbortSignal) {
     const { id } = job;
     uploadProgress.set(id, 0);
-    try {
-      const { duplicate } = await deliver(job, signal);
-      store.dispatch(uploadActions.finished({ id, duplicate }));
-      dropPick(id);
-    } catch (error) {
-      const failure = failureOf(error);
-      if (!signal.aborted) {
-        restFor(restAfter(failure));
-        store.dispatch(uploadActions.failed({ id, failure }));
-      }
-    }
+    const outcome = await deliver(job, signal).catch(failureOf);
     uploadProgress.set(id, undefined);
     running.delete(id);
-    if (!signal.aborted) reportProgress(job.eventId);
-    advance();
+    if ('duplicate' in outcome) {
+      store.dispatch(uploadActions.finished({ id, duplicate: outcome.duplicate }));
+      dropPick(id);
+    } else if (signal.aborted) {
+      return advance();
+    } else {
+      restFor(restAfter(outcome));
+      store.dispatch(uploadActions.failed({ id, failure: outcome }));
+    }
+    if (!stopped) reportProgress(job.eventId);
   }
 
   function advance() {

@@ -10,7 +10,7 @@ import { loadStretch, useGalleryItems, type GalleryView } from '@/hooks/gallery/
 import type { Selected } from '@/hooks/gallery/useSelection';
 import { useBottomClearance, useColumnWidth } from '@/hooks/theme';
 import { showError } from '@/services/errorMessages';
-import { describeHour } from '@/services/galleryWords';
+import { wordHour } from '@/services/galleryWords';
 import { COLUMNS, type GridRow } from '@/utils/galleryLayout';
 import { GalleryTile, type TileActions } from './GalleryTile';
 import { HOUR_BAR_HEIGHT, HourBar } from './HourBar';
@@ -82,7 +82,7 @@ export function GalleryGrid(props: Props) {
       const selectAll = () => void loadStretch(view, row).then(onToggle, showError);
       return (
         <HourHeading
-          title={describeHour(row.hour, gallery)}
+          title={wordHour(row.hour, gallery).full}
           count={row.count}
           onSelectAll={selected ? selectAll : undefined}
         />

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
-import { themedStyles, useBottomClearance, useReducedMotion } from '@/hooks/theme';
-import { formatInstant } from '@/services/format';
-import { describeHour } from '@/services/galleryWords';
+import { themedStyles, useBottomClearance, useColumnWidth, useReducedMotion } from '@/hooks/theme';
+import { wordHour } from '@/services/galleryWords';
 import type { PlacedHour } from '@/utils/galleryLayout';
 
 interface Props {
@@ -34,9 +33,12 @@ export function HourBar({ gallery, hours, current, onJump }: Props) {
     hours.findIndex(({ hour }) => hour === current),
   );
 
+  const room = useColumnWidth() - 2 * (spacing.gutter + spacing.xs);
+  const centred = Math.max(0, Math.min((at + 0.5) * width - room / 2, hours.length * width - room));
+
   useEffect(() => {
-    list.current?.scrollToIndex({ index: at, viewPosition: 0.5, animated });
-  }, [at, animated]);
+    list.current?.scrollToOffset({ offset: centred, animated });
+  }, [centred, animated]);
 
   return (
     <View style={[styles.dock, { bottom }]}>
@@ -55,24 +57,29 @@ export function HourBar({ gallery, hours, current, onJump }: Props) {
           getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
           showsHorizontalScrollIndicator={false}
           style={styles.list}
-          renderItem={({ item, index }) => (
-            <Touchable
-              label={t('gallery.grid.jump', { hour: describeHour(item.hour, gallery) })}
-              selected={index === at}
-              haptic="select"
-              onPress={() => onJump(item)}
-              style={[styles.hour, index === at && styles.current, { width }]}
-            >
-              <Text
-                variant="chip"
-                color={index === at ? 'onInk' : 'ink'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          renderItem={({ item, index }) => {
+            const { time, day, full } = wordHour(item.hour, gallery);
+            const selected = index === at;
+            const text = { color: selected ? 'onInk' : 'ink', numberOfLines: 1 } as const;
+            return (
+              <Touchable
+                label={t('gallery.grid.jump', { hour: full })}
+                selected={selected}
+                haptic="select"
+                onPress={() => onJump(item)}
+                style={[styles.hour, selected && styles.current, { width }]}
               >
-                {formatInstant(item.hour, { hour: 'numeric', timeZone: gallery.timeZone })}
-              </Text>
-            </Touchable>
-          )}
+                <Text variant="chip" {...text} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+                  {time}
+                </Text>
+                {day && (
+                  <Text variant="meta" {...text} maxFontSizeMultiplier={1}>
+                    {day}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          }}
         />
       </View>
     </View>
@@ -91,7 +98,7 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: '100%',
     padding: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.glass,
+    backgroundColor: colors.raised,
     ...shadows.tabBar,
   },
   list: { borderRadius: radii.pill },

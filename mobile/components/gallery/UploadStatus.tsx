@@ -23,7 +23,9 @@ export function UploadStatus({ tally }: { tally: UploadTally }) {
 
   return (
     <View style={styles.status}>
-      <Text variant="title">{headline()}</Text>
+      <Text variant="title" role="heading">
+        {headline()}
+      </Text>
       <ProgressBar progress={done / total} label={t('gallery.upload.overall')} />
       <Text color={failed ? 'danger' : 'muted'}>{describeUploads(tally)}</Text>
     </View>

@@ -27,8 +27,8 @@ export function ViewerChrome(props: Props) {
   const insets = useSafeAreaInsets();
   const opacity = useEasedValue(shown ? 1 : 0, { duration: 150 });
   return (
-    <Animated.View style={[styles.chrome, !shown && styles.away, { opacity }]}>
-      <View style={[styles.bar, { marginTop: insets.top }]}>
+    <Animated.View pointerEvents={shown ? 'box-none' : 'none'} style={[styles.chrome, { opacity }]}>
+      <View style={[styles.bar, shown && styles.passThrough, { marginTop: insets.top }]}>
         <IconButton icon="close" variant="frosted" label={t('common.close')} onPress={onClose} />
         {total > 1 && (
           <View style={styles.pager}>
@@ -58,7 +58,13 @@ export function ViewerChrome(props: Props) {
       ) : (
         missing
       )}
-      <View style={[styles.foot, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      <View
+        style={[
+          styles.foot,
+          shown && styles.passThrough,
+          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+        ]}
+      >
         <Gradient name="caption" />
         <View style={styles.column}>{children}</View>
       </View>
@@ -67,15 +73,13 @@ export function ViewerChrome(props: Props) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  chrome: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  away: { pointerEvents: 'none' },
+  chrome: { flex: 1, justifyContent: 'space-between' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.topBar,
     paddingHorizontal: spacing.md,
-    pointerEvents: 'box-none',
   },
   pager: {
     flexDirection: 'row',
@@ -84,7 +88,8 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.frost,
   },
   corner: { minWidth: sizes.target },
-  foot: { alignItems: 'center', paddingTop: 2 * spacing.section, pointerEvents: 'box-none' },
+  foot: { alignItems: 'center', paddingTop: 2 * spacing.section },
+  passThrough: { pointerEvents: 'box-none' },
   column: {
     width: '100%',
     maxWidth: sizes.column,

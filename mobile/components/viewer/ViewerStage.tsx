@@ -30,7 +30,7 @@ export default function ViewerStage<Item extends ViewerMedia>(props: ViewerProps
   const [firstId] = useState(items[index]?.id);
   const [turnedTo, setTurnedTo] = useState(index);
   const [chromeShown, setChromeShown] = useState(true);
-  const [zoomedId, setZoomedId] = useState<string>();
+  const [zoomedAt, setZoomedAt] = useState<number>();
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
 
   const total = items.length;
@@ -49,6 +49,7 @@ export default function ViewerStage<Item extends ViewerMedia>(props: ViewerProps
     if (turnedTo !== current) pager.current?.setIndex(current);
   }, [turnedTo, current]);
 
+  // The pager keeps the callbacks of its first render, so they must read no state.
   function arriveAt(place: number) {
     setTurnedTo(place);
     onIndexChange?.(place);
@@ -78,7 +79,7 @@ export default function ViewerStage<Item extends ViewerMedia>(props: ViewerProps
             tapOnEdgeToItem={false}
             onIndexChange={arriveAt}
             onTap={() => setChromeShown((shown) => !shown)}
-            onZoomBegin={() => setZoomedId(item?.id)}
+            onZoomBegin={setZoomedAt}
             onVerticalPull={motion.followPull}
             renderItem={(place) => (
               <ViewerSlide
@@ -86,13 +87,17 @@ export default function ViewerStage<Item extends ViewerMedia>(props: ViewerProps
                 media={items[place]}
                 frame={frameOf(items[place])}
                 onScreen={place === current}
-                zoomed={items[place]?.id === zoomedId}
+                zoomed={place === zoomedAt}
                 onPlayerChange={setPlayer}
               />
             )}
           />
         </Animated.View>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.passThrough, motion.chromeStyle]}>
+        {/* As a prop, because the web ignores `box-none` in an animated style. */}
+        <Animated.View
+          pointerEvents="box-none"
+          style={[StyleSheet.absoluteFill, motion.chromeStyle]}
+        >
           <ViewerChrome
             shown={chromeShown || !item}
             position={current + 1}
@@ -116,5 +121,4 @@ export default function ViewerStage<Item extends ViewerMedia>(props: ViewerProps
 const useStyles = themedStyles(({ colors }) => ({
   stage: { flex: 1 },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.viewerPage },
-  passThrough: { pointerEvents: 'box-none' },
 }));
