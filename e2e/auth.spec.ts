@@ -103,6 +103,9 @@ test('a link survives signing up with a new number whose first e-mail address is
   await field(page, 'E-mail').fill('noor.h@example.com');
   await press(page, 'Create account');
 
+  await expect(page.getByRole('heading', { name: 'The Lantern' })).toBeVisible();
+  await page.reload();
+  await expect(page).toHaveURL(`${world.url}/app/venue/${venue.id}`);
   await press(page, 'Back');
   await expect(home(page)).toBeVisible();
 });

@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
+import { deferSharedChunk } from '@/services/device/sharedChunk';
 
+deferSharedChunk();
 registerRootComponent(App);

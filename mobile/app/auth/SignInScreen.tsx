@@ -2,7 +2,7 @@ import { mobileField } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { AuthScreen } from '@/components/auth/AuthScreen';
-import { FormPhoneField } from '@/components/ui';
+import { FormPhoneField } from '@/components/ui/forms';
 import { useFirstCode } from '@/hooks/auth/useAuth';
 import { useZodForm } from '@/hooks/forms';
 import { errorMessage } from '@/services/errorMessages';

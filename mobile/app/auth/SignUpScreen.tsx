@@ -3,7 +3,7 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { ProfileFields } from '@/components/auth/ProfileFields';
-import { FormPhoneField } from '@/components/ui';
+import { FormPhoneField } from '@/components/ui/forms';
 import { emptyProfile, profileFormSchema } from '@/hooks/auth/profileForm';
 import { useFirstCode } from '@/hooks/auth/useAuth';
 import { useDiscardGuard, useZodForm } from '@/hooks/forms';

@@ -1,4 +1,9 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { getOpeningLink } from '@/services/device/links';
 import type { StackParams } from './params';
 import { stackRoutes } from './stackRoutes';
@@ -25,6 +30,12 @@ export const linking: LinkingOptions<StackParams> = {
     },
   },
   getInitialURL: getOpeningLink,
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(MOUNT_POINT, ''), config),
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(path.replace(MOUNT_POINT, ''), config);
+    // A route that remembers its path writes it to the address bar as it is, with no mount point.
+    const opened = state && findFocusedRoute(state);
+    if (opened) delete opened.path;
+    return state;
+  },
   getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
 };

@@ -1,7 +1,8 @@
 import { limits } from '@nightlife/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CodeField, Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
+import { CodeField } from '@/components/ui/forms';
 import { useResendCode } from '@/hooks/auth/useAuth';
 import { useHealth } from '@/hooks/session';
 import { hasCode } from '@/services/api';

@@ -31,6 +31,7 @@ export function Text({ variant = 'body', color, weight, align, style, ...props }
       maxFontSizeMultiplier={maxScales[variant] ?? 2}
       {...props}
       style={[
+        styles.text,
         variants[variant],
         inks[color ?? defaultColors[variant] ?? 'ink'],
         weight && { fontFamily: fontFamily(weight) },
@@ -40,6 +41,9 @@ export function Text({ variant = 'body', color, weight, align, style, ...props }
     />
   );
 }
+
+// In a browser, one long word would otherwise push its neighbours out of a row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
 
 const variants = StyleSheet.create(typography);
 

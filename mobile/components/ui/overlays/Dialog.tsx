@@ -26,9 +26,9 @@ export function Dialog({
   return (
     <Overlay {...overlay} label={title}>
       {(shown) => (
-        <Animated.View style={[styles.centre, { opacity: shown }]}>
-          <BlurView tint="dark" intensity={20} style={styles.blur} />
-          <View style={styles.dialog}>
+        <View style={styles.centre}>
+          <BlurView tint="dark" intensity={overlay.visible ? 20 : 0} style={styles.blur} />
+          <Animated.View style={[styles.dialog, { opacity: shown }]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
               <Text variant="cardTitle" role="heading" align="center">
                 {title}
@@ -49,8 +49,8 @@ export function Dialog({
                 style={styles.button}
               />
             </View>
-          </View>
-        </Animated.View>
+          </Animated.View>
+        </View>
       )}
     </Overlay>
   );

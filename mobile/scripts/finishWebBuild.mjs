@@ -1,8 +1,18 @@
-// Adds a service worker to the web build, so that the app opens with no connection.
+// Runs after Expo's web export.
+import { readFileSync, writeFileSync } from 'node:fs';
 import { generateSW } from 'workbox-build';
 
 const MB = 1024 * 1024;
+const PAGE = 'dist/index.html';
 
+// The app loads this chunk when it is needed: see services/device/sharedChunk.web.ts.
+const sharedScript = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
+writeFileSync(
+  PAGE,
+  readFileSync(PAGE, 'utf8').replace(sharedScript, '<meta name="shared-chunk" content="$1" />'),
+);
+
+// A service worker lets the app open with no connection.
 const { warnings } = await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,css,ttf,png}'],

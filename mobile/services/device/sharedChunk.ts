@@ -1,0 +1,2 @@
+/** A phone's bundle is not split. */
+export function deferSharedChunk(): void {}
