@@ -12,4 +12,5 @@ export type FeedParams = {
     | undefined;
   Person: { id: string };
   Promoter: { id: string };
+  BarredPeople: { hostId: string };
 };

@@ -12,4 +12,5 @@ export const feedRoutes: Routes<FeedParams> = {
   },
   Person: { screen: lazy(() => import('./PersonScreen')), path: 'person/:id' },
   Promoter: { screen: lazy(() => import('./PromoterScreen')), path: 'promoter/:id' },
+  BarredPeople: { screen: lazy(() => import('./BarredPeopleScreen')), path: 'barred/:hostId' },
 };

@@ -1,6 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context, Reactions } from '../../core/context';
-import { announcedGalleries, comments, events, posts } from '../../core/database/schema';
+import {
+  announcedGalleries,
+  comments,
+  events,
+  postRemovals,
+  posts,
+} from '../../core/database/schema';
 import { onlyRow } from '../../core/database/statement';
 import { removeComment } from './comments';
 import { recordFollowChange } from './feed';
@@ -53,6 +59,7 @@ export const postReactions: Reactions = {
   accountRestored: (tx, { userId }) => setCounted(tx, userId, true),
   async accountErased(tx, { userId }) {
     await removePosts(tx, eq(posts.authorId, userId));
+    await tx.db.delete(postRemovals).where(eq(postRemovals.authorId, userId));
     await tx.db
       .delete(comments)
       .where(and(eq(comments.userId, userId), eq(comments.authorType, 'user')));

@@ -1,0 +1,124 @@
+import type { FeedFilter } from '@nightlife/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TonightRow } from '@/components/events/TonightRow';
+import { PlacePrompt } from '@/components/location/PlacePrompt';
+import { openPlaceSheet } from '@/components/location/placeSheetState';
+import { PagedList } from '@/components/ui';
+import { RatingPrompt } from '@/components/venues/RatingPrompt';
+import { VenueSuggestions } from '@/components/venues/VenueSuggestions';
+import { spacing } from '@/constants/theme';
+import { useFeed } from '@/hooks/feed/useFeed';
+import { useLiveFeed } from '@/hooks/feed/useLiveFeed';
+import { useSearchArea } from '@/hooks/location/useSearchArea';
+import { useReducedMotion } from '@/hooks/theme';
+import { queryClient } from '@/services/cache';
+import { now } from '@/services/clock';
+import { feedRows, isPost, type FeedRow } from '@/utils/feedRows';
+import { CaughtUp, FeedEnd, NearbyDivider } from './FeedMarkers';
+import { LivePill } from './LivePill';
+import { PostCard } from './PostCard';
+import { postListProps } from './postListProps';
+
+const emptyIcons = {
+  all: 'moon-outline',
+  following: 'heart-outline',
+  nearby: 'navigate-outline',
+  specials: 'flash-outline',
+} as const;
+
+interface Props {
+  filter: FeedFilter;
+  onFilter: (filter: FeedFilter) => void;
+}
+
+export function Feed({ filter, onFilter }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const animated = !useReducedMotion();
+  const { area } = useSearchArea();
+  const { query, pinned } = useFeed(filter, area);
+  const isReloading = query.isFetching && !query.isLoadingMore;
+  const live = useLiveFeed(filter, area, isReloading ? undefined : query.pages[0]?.asOf);
+  const list = useRef<FlashListRef<FeedRow>>(null);
+
+  const rows = feedRows(pinned, query.items, filter, now());
+  const unseen = live.arrivals.filter((id) => !rows.some((row) => row.id === id));
+  const hasFollowed = query.items[0]?.section === 'following';
+  const suggests = !query.isPending && !hasFollowed && (filter === 'all' || filter === 'following');
+
+  // What was just posted or revealed comes to the top of the screen, past the rows above the feed.
+  const pinnedCount = useRef(0);
+  useEffect(() => {
+    const grew = pinned.length > pinnedCount.current;
+    pinnedCount.current = pinned.length;
+    if (grew) list.current?.scrollToOffset({ offset: list.current.getFirstItemOffset(), animated });
+  }, [pinned.length, animated]);
+
+  async function refreshFromTop() {
+    await query.refresh();
+    list.current?.scrollToOffset({ offset: 0, animated });
+  }
+
+  function takeNextStep() {
+    if (filter === 'all') navigation.navigate('Compose');
+    else if (filter === 'following') navigation.navigate('Tabs', { screen: 'Venues' });
+    else openPlaceSheet();
+  }
+
+  function renderRow({ item }: { item: FeedRow }) {
+    if (isPost(item)) return <PostCard post={item} />;
+    if (item.id === 'nearby') return <NearbyDivider radiusKm={area?.radiusKm} />;
+    return <CaughtUp onJump={() => onFilter('nearby')} />;
+  }
+
+  const empty = {
+    icon: emptyIcons[filter],
+    title: t(`feed.empty.${filter}.title`),
+    body: t(`feed.empty.${filter}.body`),
+    action: { label: t(`feed.empty.${filter}.action`), onPress: takeNextStep },
+  };
+  const needsPlace = !area && filter !== 'following';
+
+  return (
+    <View style={styles.fill}>
+      <PagedList
+        {...postListProps}
+        listRef={list}
+        query={query}
+        data={rows}
+        renderItem={renderRow}
+        onRefresh={() => queryClient.invalidateQueries({ queryKey: ['events'] })}
+        header={
+          <View style={styles.header}>
+            {filter === 'all' && <RatingPrompt />}
+            {filter === 'all' && <TonightRow />}
+            {suggests && <VenueSuggestions />}
+          </View>
+        }
+        empty={needsPlace ? <PlacePrompt /> : empty}
+        footer={rows.length > 0 && (needsPlace ? <PlacePrompt /> : <FeedEnd />)}
+      />
+      {live.isDown && (
+        <LivePill
+          variant="surface"
+          icon="refresh"
+          label={t('feed.liveDown')}
+          onPress={refreshFromTop}
+        />
+      )}
+      {!live.isDown && unseen.length > 0 && (
+        <LivePill
+          icon="arrow-up"
+          label={t('feed.newPosts', { count: unseen.length })}
+          onPress={() => live.reveal(unseen)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, header: { gap: spacing.sm } });
