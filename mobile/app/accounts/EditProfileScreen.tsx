@@ -1,7 +1,8 @@
 import { signUpProfileSchema, limits, type User } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/media/PhotoField';
-import { FormScreen, FormTextField, Screen, Skeleton } from '@/components/ui';
+import { Screen, Skeleton } from '@/components/ui';
+import { FormScreen, FormTextField } from '@/components/ui/forms';
 import { useSaveProfile } from '@/hooks/account/useAccountChanges';
 import { useAvatarChoice } from '@/hooks/account/useAvatarChoice';
 import { useZodForm } from '@/hooks/forms';

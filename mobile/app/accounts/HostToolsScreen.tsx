@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { IdentityCard, sharesRow } from '@/components/account/IdentityCard';
+import { EventStrip } from '@/components/events/EventStrip';
 import { ManagedEventList } from '@/components/events/ManagedEventList';
 import { hostFilter, HostMenu } from '@/components/teams/HostMenu';
 import { Button, EmptyState, Pending, Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useMyHosts } from '@/hooks/teams/useMyHosts';
 import { useFreshTeams } from '@/hooks/teams/useTeamChange';
 
@@ -53,8 +56,16 @@ export default function HostToolsScreen({ route, navigation }: ScreenProps<'Host
           style={sharesRow}
         />
       </IdentityCard>
-      {canManage && <ManagedEventList {...hostFilter(host)} />}
+      {canManage ? (
+        <ManagedEventList {...hostFilter(host)} />
+      ) : (
+        <View style={styles.fullWidth}>
+          <EventStrip {...hostFilter(host)} />
+        </View>
+      )}
       <HostMenu host={host} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -spacing.gutter } });

@@ -2,7 +2,8 @@ import { limits, promoterInputSchema, type Promoter } from '@nightlife/contract'
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/params';
 import { PhotoField } from '@/components/media/PhotoField';
-import { FormScreen, FormTextField, Pending, Screen } from '@/components/ui';
+import { Pending, Screen } from '@/components/ui';
+import { FormScreen, FormTextField } from '@/components/ui/forms';
 import { useAvatarChoice } from '@/hooks/account/useAvatarChoice';
 import { useZodForm } from '@/hooks/forms';
 import { usePromoterToEdit, useSavePromoter } from '@/hooks/teams/usePromoterEditing';

@@ -1,7 +1,8 @@
 import { limits, type ContactKind } from '@nightlife/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CodeField, FormScreen, Notice, Text } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
+import { CodeField, FormScreen } from '@/components/ui/forms';
 import { useContactCode, useSaveProfile } from '@/hooks/account/useAccountChanges';
 import { useHealth } from '@/hooks/session';
 import { hasCode } from '@/services/api';

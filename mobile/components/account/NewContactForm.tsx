@@ -1,7 +1,8 @@
 import { emailField, mobileField, type ContactKind } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { FormPhoneField, FormScreen, FormTextField, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { FormPhoneField, FormScreen, FormTextField } from '@/components/ui/forms';
 import { useContactCode } from '@/hooks/account/useAccountChanges';
 import { useZodForm } from '@/hooks/forms';
 import { errorMessage } from '@/services/errorMessages';

@@ -57,6 +57,12 @@ export function HostMenu({ host }: { host: MyHost }) {
           label={t(`accounts.approvals.title.${type}`)}
           onPress={() => navigate('Approvals', { type, id })}
         />,
+        <MenuRow
+          key="barred"
+          icon="ban-outline"
+          label={t('accounts.organiser.barred')}
+          onPress={() => navigate('BarredPeople', { hostId: id })}
+        />,
       ]}
       <MenuRow
         icon="images-outline"

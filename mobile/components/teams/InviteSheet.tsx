@@ -1,7 +1,8 @@
 import { invitationInputSchema, invitedRoles } from '@nightlife/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormPhoneField, Notice, Segmented, Sheet, Text } from '@/components/ui';
+import { Button, Notice, Segmented, Sheet, Text } from '@/components/ui';
+import { FormPhoneField } from '@/components/ui/forms';
 import { useZodForm } from '@/hooks/forms';
 import { useInvite } from '@/hooks/teams/useTeam';
 import { errorMessage } from '@/services/errorMessages';
