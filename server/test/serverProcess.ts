@@ -34,7 +34,7 @@ export const httpTransport =
     });
   };
 
-/** Starts a program that prints its address on its first line, and waits for that. */
+/** Starts a program that prints "listening on URL", and waits for that. */
 export async function startListener(args: string[], variables: Variables, log?: number) {
   const child = spawn(process.execPath, args, {
     env: variablesWith(variables),
@@ -49,8 +49,10 @@ export async function startListener(args: string[], variables: Variables, log?: 
   process.once('exit', killWithParent);
   child.once('exit', () => process.off('exit', killWithParent));
 
-  await Promise.race([once(output, 'line'), exited]);
-  const url = /http:\/\/\S+/.exec(printed[0] ?? '')?.[0];
+  const url = await new Promise<string | undefined>((resolve) => {
+    output.on('line', (line) => /listening on/.test(line) && resolve(line.split(' ').at(-1)));
+    output.on('close', () => void exited.then(() => resolve(undefined)));
+  });
   if (!url) throw new Error(`${args.join(' ')} did not start:\n${logged.join('\n')}`);
   return {
     url,

@@ -28,7 +28,11 @@ function connect(mode: Mode, environment: Environment, dataDir: string): Promise
       },
     );
   }
-  return mode === 'stand-in' ? openMemoryStore() : openEmbeddedStore(join(dataDir, 'database'));
+  if (mode === 'stand-in') return openMemoryStore();
+  const folder = join(dataDir, 'database');
+  // Said aloud, because a mistyped DATA_DIR otherwise looks like lost data.
+  if (!existsSync(folder)) console.error(`Making a new store in ${dataDir}…`);
+  return openEmbeddedStore(folder);
 }
 
 /** Anyone can sign in to a demo or stand-in as anyone, so a store never changes its mode. */

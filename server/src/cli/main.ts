@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { OperatorError } from '../core/operatorError';
 import { serverPath } from '../core/paths';
 import { Refusal } from '../core/refusal';
-import { nameOf, operate, operatorCommands } from './operatorCommands';
+import { nameOf, operate, operatorCommands, restoreInstallation } from './operatorCommands';
 import { runServer } from './runServer';
 import { uploadCommand } from './upload';
 
@@ -37,20 +37,32 @@ program
 
 program.addCommand(uploadCommand);
 
+const DEMO_OPTION = ['--demo', "work on the demo's store"] as const;
+type StoreOptions = { demo?: boolean };
+const modeOf = ({ demo }: StoreOptions) => (demo ? 'demo' : 'serve');
+
 for (const definition of operatorCommands) {
   const command = program
     .command(definition.usage)
     .description(definition.summary)
-    .option('--demo', "work on the demo's store");
+    .option(...DEMO_OPTION);
   command.action(async () => {
     const args = command.registeredArguments.flatMap((argument, index) => {
       const value = command.processedArgs[index] as string | string[] | undefined;
-      return argument.name() === 'file' && typeof value === 'string' ? resolve(value) : value;
+      // A running server, which may do the work, has another working directory.
+      return /^(file|folder)$/.test(argument.name()) && typeof value === 'string' ? resolve(value) : value;
     });
-    const mode = command.opts<{ demo?: boolean }>().demo ? 'demo' : 'serve';
-    console.log(await operate(mode, { name: nameOf(definition), args }));
+    console.log(await operate(modeOf(command.opts()), { name: nameOf(definition), args }));
   });
 }
+
+program
+  .command('restore <folder>')
+  .description('fill an empty store from a backup, while no server runs on it')
+  .option(...DEMO_OPTION)
+  .action(async (folder: string, options: StoreOptions) => {
+    console.log(await restoreInstallation(modeOf(options), folder));
+  });
 
 try {
   await program.parseAsync();

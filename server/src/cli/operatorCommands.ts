@@ -1,15 +1,15 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { buildApp } from '../app';
 import type { OperatorCommand, Runtime } from '../core/feature';
 import { OperatorError } from '../core/operatorError';
 import type { Mode } from '../core/settings';
 import { features } from '../features';
+import { backupCommand } from './backup/backup';
+import { restoreBackup } from './backup/restore';
 import { readEnvironment } from './environment';
 import { dataDirOf, openInstallation } from './installation';
 import { askRunningServer, type OperatorCall } from './operatorSocket';
 
-export const operatorCommands: OperatorCommand[] = features.flatMap((it) => it.commands ?? []);
+export const operatorCommands: OperatorCommand[] = [...features.flatMap((it) => it.commands ?? []), backupCommand];
 
 export const nameOf = ({ usage }: OperatorCommand) => usage.replace(/ .*/, '');
 
@@ -30,9 +30,6 @@ export async function operate(mode: Mode, call: OperatorCall): Promise<string> {
   const answer = environment.DATABASE_URL ? undefined : await askRunningServer(dataDir, call);
   if (answer !== undefined) return answer;
 
-  if (!environment.DATABASE_URL && !existsSync(join(dataDir, 'database'))) {
-    console.error(`Making a new store in ${dataDir}.`);
-  }
   const dependencies = await openInstallation(mode, environment, dataDir);
   try {
     const runtime = await buildApp(dependencies);
@@ -40,4 +37,10 @@ export async function operate(mode: Mode, call: OperatorCall): Promise<string> {
   } finally {
     await dependencies.store.close();
   }
+}
+
+export async function restoreInstallation(mode: Mode, folder: string): Promise<string> {
+  const environment = readEnvironment(mode);
+  const { store, ports } = await openInstallation(mode, environment, dataDirOf(mode, environment));
+  return restoreBackup(folder, { db: store.db, storage: ports.storage, mode }).finally(() => store.close());
 }

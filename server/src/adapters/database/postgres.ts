@@ -23,6 +23,22 @@ async function migrateOnce(connection: pg.ClientConfig): Promise<void> {
   }
 }
 
+/**
+ * Drizzle never gives back a connection on which `begin` failed, so every restart of the database
+ * would shrink the pool for good.
+ */
+function reclaimDeadConnections(pool: pg.Pool): void {
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_, client) => lent.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (lent.has(client)) client.release(true);
+      client.release = ignoreLoss;
+    }),
+  );
+}
+
 export async function openPostgresStore(
   connectionString: string,
   poolSize = DEFAULT_POOL_SIZE,
@@ -45,6 +61,7 @@ export async function openPostgresStore(
     options: '-c jit=off -c timezone=UTC',
   });
   pool.on('error', ignoreLoss).on('connect', (client) => client.on('error', ignoreLoss));
+  reclaimDeadConnections(pool);
   const subscriber = createSubscriber(connection);
   return {
     db: drizzle({ client: pool, casing: 'snake_case' }),
