@@ -16,7 +16,10 @@ export async function temporaryFolder() {
   return folder;
 }
 
-export const embeddedSettings = async () => ({ DATA_DIR: await temporaryFolder(), PAYMENTS: 'local' });
+export const embeddedSettings = async () => ({
+  DATA_DIR: await temporaryFolder(),
+  PAYMENTS: 'local',
+});
 
 export async function postgresSettings() {
   const { url, drop } = await createTestDatabase();

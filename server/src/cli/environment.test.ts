@@ -24,7 +24,9 @@ test.each([
 });
 
 test('every wrong setting is reported at once', () => {
-  expect(() => readEnvironment('serve', { PORT: '-1', PAYMENTS: 'x' })).toThrow(/^PORT.*\nPAYMENTS/);
+  expect(() => readEnvironment('serve', { PORT: '-1', PAYMENTS: 'x' })).toThrow(
+    /^PORT.*\nPAYMENTS/,
+  );
 });
 
 test('half of a group names the other half', () => {
@@ -34,7 +36,11 @@ test('half of a group names the other half', () => {
 });
 
 test('spaces, blanks and a trailing slash are forgiven', () => {
-  const typed = { PORT: '', PUBLIC_URL: ' https://Example.com/ ', TRUSTED_PROXIES: '::1, 10.0.0.0/8' };
+  const typed = {
+    PORT: '',
+    PUBLIC_URL: ' https://Example.com/ ',
+    TRUSTED_PROXIES: '::1, 10.0.0.0/8',
+  };
   expect(readEnvironment('serve', typed)).toEqual({
     PORT: 4000,
     PUBLIC_URL: 'https://example.com',
@@ -50,7 +56,9 @@ test.each(['demo', 'stand-in'])('%s takes no host or real database from the shel
 test.each([{ HOST: '0.0.0.0' }, { PUBLIC_URL: 'https://example.com' }, { TRUSTED_PROXIES: '::1' }])(
   'with %o codes may not be printed',
   (settings) => {
-    expect(() => requireSmsUnlessPrivate(readEnvironment('serve', settings))).toThrow(/^SMS_WEBHOOK_URL/);
+    expect(() => requireSmsUnlessPrivate(readEnvironment('serve', settings))).toThrow(
+      /^SMS_WEBHOOK_URL/,
+    );
   },
 );
 

@@ -50,7 +50,9 @@ for (const definition of operatorCommands) {
     const args = command.registeredArguments.flatMap((argument, index) => {
       const value = command.processedArgs[index] as string | string[] | undefined;
       // A running server, which may do the work, has another working directory.
-      return /^(file|folder)$/.test(argument.name()) && typeof value === 'string' ? resolve(value) : value;
+      return /^(file|folder)$/.test(argument.name()) && typeof value === 'string'
+        ? resolve(value)
+        : value;
     });
     console.log(await operate(modeOf(command.opts()), { name: nameOf(definition), args }));
   });

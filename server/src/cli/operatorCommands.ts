@@ -9,7 +9,10 @@ import { readEnvironment } from './environment';
 import { dataDirOf, openInstallation } from './installation';
 import { askRunningServer, type OperatorCall } from './operatorSocket';
 
-export const operatorCommands: OperatorCommand[] = [...features.flatMap((it) => it.commands ?? []), backupCommand];
+export const operatorCommands: OperatorCommand[] = [
+  ...features.flatMap((it) => it.commands ?? []),
+  backupCommand,
+];
 
 export const nameOf = ({ usage }: OperatorCommand) => usage.replace(/ .*/, '');
 
@@ -42,5 +45,7 @@ export async function operate(mode: Mode, call: OperatorCall): Promise<string> {
 export async function restoreInstallation(mode: Mode, folder: string): Promise<string> {
   const environment = readEnvironment(mode);
   const { store, ports } = await openInstallation(mode, environment, dataDirOf(mode, environment));
-  return restoreBackup(folder, { db: store.db, storage: ports.storage, mode }).finally(() => store.close());
+  return restoreBackup(folder, { db: store.db, storage: ports.storage, mode }).finally(() =>
+    store.close(),
+  );
 }

@@ -11,7 +11,7 @@ import { readEnvironment, requireSmsUnlessPrivate } from './environment';
 import { dataDirOf, openInstallation } from './installation';
 import { runOperatorCommand } from './operatorCommands';
 import { listenForOperator } from './operatorSocket';
-import { drain, stopRequested } from './shutdown';
+import { prepareToDrain, stopRequested } from './shutdown';
 import { startSweeping } from './sweeper';
 
 async function listen(app: FastifyInstance, host: string, port: number): Promise<AddressInfo> {
@@ -41,7 +41,7 @@ export async function runServer(mode: Mode, { lan = false } = {}): Promise<void>
     const { settings } = dependencies;
 
     const runtime = await buildApp(dependencies);
-    undo.push(() => drain(runtime.app));
+    undo.push(prepareToDrain(runtime.app));
     if (!isThrowaway && !environment.DATABASE_URL) {
       undo.push(await listenForOperator(dataDir, (call) => runOperatorCommand(runtime, call)));
     }

@@ -5,7 +5,14 @@ import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { createPost } from '../../test/builders/feed';
 import { createVenue, SAN_FRANCISCO } from '../../test/builders/venues';
-import { embeddedSettings, eventually, openStream, operate, register, serve } from '../../test/installation';
+import {
+  embeddedSettings,
+  eventually,
+  openStream,
+  operate,
+  register,
+  serve,
+} from '../../test/installation';
 import { runCommand } from '../../test/serverProcess';
 
 const refusalOf = async (args, settings) => {
@@ -18,7 +25,11 @@ const refusalOf = async (args, settings) => {
 async function beginPost(server, { token }) {
   const call = request(`${server.url}/posts`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' },
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
   });
   await once(call, 'continue');
   return async () => json((await once(call.end('{"text":"Last orders"}'), 'response'))[0]);
@@ -48,7 +59,13 @@ test('the life of a server on the embedded store', async () => {
 
   const log = server.logged.filter((line) => line.startsWith('{')).map((line) => JSON.parse(line));
   expect(log).toContainEqual(expect.objectContaining({ route: '/posts', status: 201 }));
-  const personal = [sam.mobile.slice(2), sam.token, `"${sam.code}`, 'example.com', SAN_FRANCISCO.lat];
+  const personal = [
+    sam.mobile.slice(2),
+    sam.token,
+    `"${sam.code}`,
+    'example.com',
+    SAN_FRANCISCO.lat,
+  ];
   expect(personal.filter((it) => server.logged.join().includes(it))).toEqual([]);
 
   // The lock went with the killed process, and the write stayed.

@@ -44,14 +44,21 @@ async function send(endpoint, account, { params, query = {}, body, payload, head
     url: `${path}?${pairs.join('&')}`,
     payload: payload ?? toJson(body),
     payloadAsStream: endpoint.produces === 'text/event-stream',
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${account?.token}`, ...headers },
+    headers: {
+      'content-type': 'application/json',
+      authorization: `Bearer ${account?.token}`,
+      ...headers,
+    },
   });
   if (endpoint.produces === 'text/event-stream') response.raw.res.destroy();
   return response;
 }
 
 async function* forgedCursors(endpoint, account, request) {
-  const firstPage = await send(endpoint, account, { ...request, query: { ...request.query, limit: 1 } });
+  const firstPage = await send(endpoint, account, {
+    ...request,
+    query: { ...request.query, limit: 1 },
+  });
   const { nextCursor } = firstPage.json();
   const real = nextCursor && JSON.parse(Buffer.from(nextCursor, 'base64url').toString());
   const positions = [...withOnePartSwapped(real, BAD_VALUES)];
@@ -59,10 +66,26 @@ async function* forgedCursors(endpoint, account, request) {
   for (const position of positions) yield Buffer.from(toJson(position)).toString('base64url');
 }
 
-const BAD_BODIES = ['{', '{"__proto__":{"a":1}}', Buffer.from([0xff, 0xfe, 0]), `"${'x'.repeat(300_000)}"`];
+const BAD_BODIES = [
+  '{',
+  '{"__proto__":{"a":1}}',
+  Buffer.from([0xff, 0xfe, 0]),
+  `"${'x'.repeat(300_000)}"`,
+];
 const BAD_TYPES = ['text/plain', 'multipart/form-data', 'multipart/form-data; boundary=x', ';'];
-const BAD_FORMS = ['--x--', '--x\r\n\r\n', '--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nab'];
-const HEADERS = ['authorization', 'idempotency-key', 'last-event-id', 'range', 'accept-encoding', 'host'];
+const BAD_FORMS = [
+  '--x--',
+  '--x\r\n\r\n',
+  '--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nab',
+];
+const HEADERS = [
+  'authorization',
+  'idempotency-key',
+  'last-event-id',
+  'range',
+  'accept-encoding',
+  'host',
+];
 
 /** Each is a change to make to a request that would succeed. */
 async function* spoilings(endpoint, account, request) {
@@ -75,17 +98,23 @@ async function* spoilings(endpoint, account, request) {
           ...withOnePartSwapped(request[part]?.[field], BAD_VALUES),
           ...fc.sample(fitting(shape, ids), { seed: SEED, numRuns: 12 }),
         ];
-        if (field === 'cursor') for await (const it of forgedCursors(endpoint, account, request)) values.push(it);
-        for (const value of values) yield (good) => ({ ...good, [part]: { ...good[part], [field]: value } });
+        if (field === 'cursor')
+          for await (const it of forgedCursors(endpoint, account, request)) values.push(it);
+        for (const value of values)
+          yield (good) => ({ ...good, [part]: { ...good[part], [field]: value } });
       }
     }
   }
-  const changes = HEADERS.flatMap((name) => ['\u00ff%', '9'.repeat(3000)].map((bad) => ({ headers: { [name]: bad } })));
+  const changes = HEADERS.flatMap((name) =>
+    ['\u00ff%', '9'.repeat(3000)].map((bad) => ({ headers: { [name]: bad } })),
+  );
   if (endpoint.method !== 'GET') {
     changes.push(
       ...[null, [], 1, '<deep>', TEXTS[2]].map((body) => ({ body })),
       ...BAD_BODIES.map((payload) => ({ payload })),
-      ...BAD_TYPES.flatMap((type) => BAD_FORMS.map((payload) => ({ payload, headers: { 'content-type': type } }))),
+      ...BAD_TYPES.flatMap((type) =>
+        BAD_FORMS.map((payload) => ({ payload, headers: { 'content-type': type } })),
+      ),
     );
   }
   for (const change of changes) yield (good) => ({ ...good, ...change });

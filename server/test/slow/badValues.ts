@@ -6,13 +6,40 @@ const RAW = { '<deep>': '['.repeat(20_000) + ']'.repeat(20_000), '<overflow>': '
 export const toJson = (value) =>
   JSON.stringify(value)?.replace(/"(<\w+>)"/g, (whole, name) => RAW[name] ?? whole);
 
-export const NUMBERS = [0, -1, 1.5, 2 ** 15, 2 ** 31, 2 ** 53 - 1, -(2 ** 53) + 1, 1e308, 5e-324, '<overflow>'];
+export const NUMBERS = [
+  0,
+  -1,
+  1.5,
+  2 ** 15,
+  2 ** 31,
+  2 ** 53 - 1,
+  -(2 ** 53) + 1,
+  1e308,
+  5e-324,
+  '<overflow>',
+];
 
 export const TEXTS = [
-  ...['', ' ', 'a\u0000b', '\ud800', 'a\udfffb', '%_\\', `'"; --`, '\r\nx: y', '__proto__', 'constructor'],
+  ...[
+    '',
+    ' ',
+    'a\u0000b',
+    '\ud800',
+    'a\udfffb',
+    '%_\\',
+    `'"; --`,
+    '\r\nx: y',
+    '__proto__',
+    'constructor',
+  ],
   ...['e' + '\u0301'.repeat(3000), 'x'.repeat(5000), '\ufdfa'.repeat(80), '{', 'NaN', '-Infinity'],
   ...['0000-01-01', '9999-12-31', '2027-02-30', '24:00', '+25:00', 'Factory', 'US/Pacific-New'],
-  ...['0000-01-01T00:00:00Z', '0001-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59', '2027-03-06T23:59:60Z'],
+  ...[
+    '0000-01-01T00:00:00Z',
+    '0001-01-01T00:00:00+23:59',
+    '9999-12-31T23:59:59-23:59',
+    '2027-03-06T23:59:60Z',
+  ],
   '00000000-0000-4000-8000-000000000000',
 ];
 
@@ -28,10 +55,16 @@ export function fitting(schema, ids) {
   if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
   switch (schema.type) {
     case 'object': {
-      const fields = Object.entries(schema.properties ?? {}).map(([key, inner]) => [key, again(inner)]);
-      if (fields.length) return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
+      const fields = Object.entries(schema.properties ?? {}).map(([key, inner]) => [
+        key,
+        again(inner),
+      ]);
+      if (fields.length)
+        return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
       const value = again(schema.additionalProperties || {});
-      return fc.dictionary(again(schema.propertyNames ?? { type: 'string' }), value, { maxKeys: 2 });
+      return fc.dictionary(again(schema.propertyNames ?? { type: 'string' }), value, {
+        maxKeys: 2,
+      });
     }
     case 'array':
       return fc.array(again(schema.items ?? {}), { maxLength: 3 });
@@ -41,8 +74,14 @@ export function fitting(schema, ids) {
     case 'boolean':
       return fc.boolean();
     case 'string': {
-      const matching = [...TEXTS, ...ids, '22:00', 'USD'].filter((text) => RegExp(schema.pattern ?? '').test(text));
-      return fc.oneof(fc.constantFrom('x', ...matching), fc.string({ unit: 'binary' }), fc.constantFrom(...ids));
+      const matching = [...TEXTS, ...ids, '22:00', 'USD'].filter((text) =>
+        RegExp(schema.pattern ?? '').test(text),
+      );
+      return fc.oneof(
+        fc.constantFrom('x', ...matching),
+        fc.string({ unit: 'binary' }),
+        fc.constantFrom(...ids),
+      );
     }
     default:
       return fc.constantFrom(...BAD_VALUES);

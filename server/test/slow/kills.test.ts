@@ -29,7 +29,8 @@ async function surviveKills(settings, openStore) {
     await pause(delay);
     await server.stop('SIGKILL');
     // Only the kill, and no refusal, may have ended each kind.
-    for (const error of await Promise.all(endings)) expect(String(error)).toMatch(/^TypeError: (fetch failed|terminated)/);
+    for (const error of await Promise.all(endings))
+      expect(String(error)).toMatch(/^TypeError: (fetch failed|terminated)/);
     server = await serve(settings);
   }
 

@@ -11,7 +11,16 @@ import { serverPath } from '../../src/core/paths';
 import { hasS3 } from '../bucket';
 import { createPost } from '../builders/feed';
 import { uploadPhoto } from '../builders/media';
-import { bucketSettings, embeddedSettings, fileFrom, operate, postgresSettings, register, serve, temporaryFolder } from '../installation';
+import {
+  bucketSettings,
+  embeddedSettings,
+  fileFrom,
+  operate,
+  postgresSettings,
+  register,
+  serve,
+  temporaryFolder,
+} from '../installation';
 import { openApp, replay } from '../release/replies';
 import { runCommand } from '../serverProcess';
 import { onPostgres } from '../testStore';
@@ -27,7 +36,9 @@ async function unpack(fixture) {
 
 async function expectSameAnswers(folder, { DATA_DIR, DATABASE_URL }) {
   const { now, reads } = JSON.parse(await readFile(join(folder, 'answers.json'), 'utf8'));
-  const store = await (DATABASE_URL ? openPostgresStore(DATABASE_URL) : openEmbeddedStore(join(DATA_DIR, 'database')));
+  const store = await (DATABASE_URL
+    ? openPostgresStore(DATABASE_URL)
+    : openEmbeddedStore(join(DATA_DIR, 'database')));
   const world = await openApp(store, DATA_DIR, now);
   try {
     expect(await replay(world, reads)).toMatchObject(reads);
@@ -57,32 +68,39 @@ describe.each(fixtures)('release %s', (fixture) => {
   });
 });
 
-test.runIf(onPostgres && hasS3)('a running embedded server moves to PostgreSQL and S3', async () => {
-  const [from, folder] = [await embeddedSettings(), await temporaryFolder()];
-  const to = { ...(await postgresSettings()), ...(await bucketSettings()) };
-  const [whole, cut, again] = ['whole', 'cut', 'again'].map((name) => join(folder, name));
-  const refusalOf = async (settings, ...args) => (await runCommand(args, settings)).stderr;
+test.runIf(onPostgres && hasS3)(
+  'a running embedded server moves to PostgreSQL and S3',
+  async () => {
+    const [from, folder] = [await embeddedSettings(), await temporaryFolder()];
+    const to = { ...(await postgresSettings()), ...(await bucketSettings()) };
+    const [whole, cut, again] = ['whole', 'cut', 'again'].map((name) => join(folder, name));
+    const refusalOf = async (settings, ...args) => (await runCommand(args, settings)).stderr;
 
-  const old = await serve(from);
-  const sam = await register(() => old);
-  const photo = await uploadPhoto(sam);
-  const post = await createPost(sam, { text: 'Line one\n"two" \\N 🎉\u2028ليلة', mediaIds: [photo.id] });
-  await operate(from, 'backup', whole);
-  expect(await refusalOf(from, 'backup', whole)).toMatch(/is not empty/);
+    const old = await serve(from);
+    const sam = await register(() => old);
+    const photo = await uploadPhoto(sam);
+    const post = await createPost(sam, {
+      text: 'Line one\n"two" \\N 🎉\u2028ليلة',
+      mediaIds: [photo.id],
+    });
+    await operate(from, 'backup', whole);
+    expect(await refusalOf(from, 'backup', whole)).toMatch(/is not empty/);
 
-  await operate(from, 'backup', cut);
-  await truncate(join(cut, 'tables/posts.jsonl'));
-  expect(await refusalOf(to, 'restore', cut)).toMatch(/damaged: posts has 0 rows, not 1/);
-  expect(await refusalOf(to, 'restore', folder)).toMatch(/not a finished backup/);
+    await operate(from, 'backup', cut);
+    await truncate(join(cut, 'tables/posts.jsonl'));
+    expect(await refusalOf(to, 'restore', cut)).toMatch(/damaged: posts has 0 rows, not 1/);
+    expect(await refusalOf(to, 'restore', folder)).toMatch(/not a finished backup/);
 
-  await operate(to, 'restore', whole);
-  expect(await refusalOf(to, 'restore', whole)).toMatch(/This store is in use/);
-  await operate(to, 'backup', again);
-  const contents = (name) => execFileSync('sh', ['-c', 'sort tables/*; cksum files/*/*'], { cwd: name }).toString();
-  expect(contents(again)).toBe(contents(whole));
+    await operate(to, 'restore', whole);
+    expect(await refusalOf(to, 'restore', whole)).toMatch(/This store is in use/);
+    await operate(to, 'backup', again);
+    const contents = (name) =>
+      execFileSync('sh', ['-c', 'sort tables/*; cksum files/*/*'], { cwd: name }).toString();
+    expect(contents(again)).toBe(contents(whole));
 
-  const moved = await serve(to);
-  const { text } = await moved.connect(sam.token).getPost({ params: { id: post.id } });
-  expect(text).toBe(post.text);
-  expect(await fileFrom(moved, photo.url)).toEqual(await fileFrom(old, photo.url));
-});
+    const moved = await serve(to);
+    const { text } = await moved.connect(sam.token).getPost({ params: { id: post.id } });
+    expect(text).toBe(post.text);
+    expect(await fileFrom(moved, photo.url)).toEqual(await fileFrom(old, photo.url));
+  },
+);

@@ -2,11 +2,30 @@ import { limits } from '@nightlife/contract';
 import { expect, test } from 'vitest';
 import { hasS3 } from '../bucket';
 import { nextMobile } from '../builders/accounts';
-import { addScanner, buyTickets, createEvent, orderTickets, scan, ticketType } from '../builders/events';
+import {
+  addScanner,
+  buyTickets,
+  createEvent,
+  orderTickets,
+  scan,
+  ticketType,
+} from '../builders/events';
 import { createPost } from '../builders/feed';
 import { uploadPhoto } from '../builders/media';
 import { createVenue, SAN_FRANCISCO } from '../builders/venues';
-import { bucketSettings, eventually, fileFrom, obtainCode, openStream, postgresSettings, profileFor, register, registerOrganiser, serve, temporaryFolder } from '../installation';
+import {
+  bucketSettings,
+  eventually,
+  fileFrom,
+  obtainCode,
+  openStream,
+  postgresSettings,
+  profileFor,
+  register,
+  registerOrganiser,
+  serve,
+  temporaryFolder,
+} from '../installation';
 import { onPostgres } from '../testStore';
 
 const successes = async (calls) =>
@@ -41,7 +60,9 @@ test.runIf(onPostgres && hasS3)('two servers on one database and bucket act as o
 
   // One key is one post, wherever its twins land.
   const twins = await Promise.all(
-    turns(8, (turn) => via(turn, sam).api.createPost({ body: { text: 'Once' }, idempotencyKey: 'k' })),
+    turns(8, (turn) =>
+      via(turn, sam).api.createPost({ body: { text: 'Once' }, idempotencyKey: 'k' }),
+    ),
   );
   expect(new Set(twins.map(({ id }) => id)).size).toBe(1);
 
@@ -52,13 +73,20 @@ test.runIf(onPostgres && hasS3)('two servers on one database and bucket act as o
   await addScanner(organiser, event, organiser);
   const [{ code }] = (await buyTickets(via(0, sam), event)).tickets;
   const scans = await Promise.all(turns(6, (turn) => scan(via(turn, organiser), event, code)));
-  expect(scans.map(({ result }) => result).sort()).toEqual(['admitted', ...turns(5, () => 'already_used')]);
-  expect(await successes(guests.map((guest, turn) => orderTickets(via(turn, guest), event)))).toBe(1);
+  expect(scans.map(({ result }) => result).sort()).toEqual([
+    'admitted',
+    ...turns(5, () => 'already_used'),
+  ]);
+  expect(await successes(guests.map((guest, turn) => orderTickets(via(turn, guest), event)))).toBe(
+    1,
+  );
 
   // Signing out at one ends the stream at the other.
   await via(0, sam).api.signOut();
   await eventually(() => expect(stream.ended).toBe(true));
 
   expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
-  expect(servers.flatMap(({ logged }) => logged.filter((line) => !line.includes('"level":30')))).toEqual([]);
+  expect(
+    servers.flatMap(({ logged }) => logged.filter((line) => !line.includes('"level":30'))),
+  ).toEqual([]);
 });

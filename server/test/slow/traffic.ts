@@ -61,7 +61,10 @@ export async function prepareTraffic(currentServer, settings) {
     async expectNothingLost() {
       for (const { guest, order } of told.orders) {
         const { status, tickets } = await guest.api.getOrder({ params: { id: order.id } });
-        expect([status, tickets.map(({ code }) => code)]).toEqual(['paid', order.tickets.map(({ code }) => code)]);
+        expect([status, tickets.map(({ code }) => code)]).toEqual([
+          'paid',
+          order.tickets.map(({ code }) => code),
+        ]);
       }
       for (const code of told.admitted) {
         expect((await scan(organiser, event, code)).result).toBe('already_used');

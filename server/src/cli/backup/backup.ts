@@ -10,7 +10,16 @@ import { selectRows } from '../../core/database/statement';
 import type { OperatorCommand } from '../../core/feature';
 import { OperatorError } from '../../core/operatorError';
 import type { Storage } from '../../core/ports/storage';
-import { filesPath, listTables, manifestPath, releaseMigrations, ROWS_PER_BATCH, summaryOf, tablePath, type Manifest } from './format';
+import {
+  filesPath,
+  listTables,
+  manifestPath,
+  releaseMigrations,
+  ROWS_PER_BATCH,
+  summaryOf,
+  tablePath,
+  type Manifest,
+} from './format';
 
 async function save(path: string, content: AsyncIterable<unknown>): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
@@ -26,7 +35,10 @@ async function saveTable(tx: Database, folder: string, name: string, columns: st
   let rows = 0;
   async function* lines() {
     for (;;) {
-      const batch = await selectRows<{ line: string }>(tx, sql.raw(`fetch ${ROWS_PER_BATCH} from backup`));
+      const batch = await selectRows<{ line: string }>(
+        tx,
+        sql.raw(`fetch ${ROWS_PER_BATCH} from backup`),
+      );
       if (!batch.length) return;
       rows += batch.length;
       yield batch.map(({ line }) => `${line}\n`).join('');

@@ -22,7 +22,8 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export const manifestPath = (folder: string) => join(folder, 'manifest.json');
-export const tablePath = (folder: string, table: string) => join(folder, 'tables', `${table}.jsonl`);
+export const tablePath = (folder: string, table: string) =>
+  join(folder, 'tables', `${table}.jsonl`);
 export const filesPath = (folder: string) => join(folder, 'files');
 
 export const ROWS_PER_BATCH = 2000;

@@ -10,7 +10,18 @@ import { holds } from '../../core/database/statement';
 import { OperatorError } from '../../core/operatorError';
 import type { Storage } from '../../core/ports/storage';
 import type { Mode } from '../../core/settings';
-import { filesPath, listTables, manifestPath, manifestSchema, releaseMigrations, ROWS_PER_BATCH, summaryOf, tablePath, type Manifest, type Table } from './format';
+import {
+  filesPath,
+  listTables,
+  manifestPath,
+  manifestSchema,
+  releaseMigrations,
+  ROWS_PER_BATCH,
+  summaryOf,
+  tablePath,
+  type Manifest,
+  type Table,
+} from './format';
 
 interface Destination {
   db: Database;
@@ -27,11 +38,15 @@ async function readManifest(folder: string, mode: Mode): Promise<Manifest> {
       throw new OperatorError(`${folder} is not a finished backup that this release can read.`);
     });
   if (manifest.mode !== mode) {
-    throw new OperatorError(`A backup of "nightlife ${manifest.mode}" cannot fill "nightlife ${mode}".`);
+    throw new OperatorError(
+      `A backup of "nightlife ${manifest.mode}" cannot fill "nightlife ${mode}".`,
+    );
   }
   const known = releaseMigrations();
   if (manifest.migrations.some((hash, index) => hash !== known[index]?.hash)) {
-    throw new OperatorError('The backup has migrations that this release does not know. Upgrade first.');
+    throw new OperatorError(
+      'The backup has migrations that this release does not know. Upgrade first.',
+    );
   }
   return manifest;
 }
@@ -52,7 +67,9 @@ async function restoreFiles(folder: string, { files }: Manifest, storage: Storag
     found.bytes += (await source.sizeOf(key)) ?? 0;
   }
   if (found.count !== files.count || found.bytes !== files.bytes) {
-    throw damaged(`it has ${found.count} files of ${found.bytes} bytes, not ${files.count} of ${files.bytes}`);
+    throw damaged(
+      `it has ${found.count} files of ${found.bytes} bytes, not ${files.count} of ${files.bytes}`,
+    );
   }
 }
 
@@ -66,11 +83,22 @@ async function* batchesOf(path: string): AsyncIterable<string[]> {
   yield batch;
 }
 
-async function restoreTable(tx: Database, folder: string, { name, types }: Table, manifest: Manifest) {
+async function restoreTable(
+  tx: Database,
+  folder: string,
+  { name, types }: Table,
+  manifest: Manifest,
+) {
   const { columns, rows } = manifest.tables[name] ?? {};
-  if (!columns?.every((column) => Object.hasOwn(types, column))) throw damaged(`${name} is not described`);
-  const names = sql.join(columns.map((column) => sql.identifier(column)), sql`, `);
-  const values = sql.raw(columns.map((column, index) => `(line ->> ${index})::${types[column]}`).join());
+  if (!columns?.every((column) => Object.hasOwn(types, column)))
+    throw damaged(`${name} is not described`);
+  const names = sql.join(
+    columns.map((column) => sql.identifier(column)),
+    sql`, `,
+  );
+  const values = sql.raw(
+    columns.map((column, index) => `(line ->> ${index})::${types[column]}`).join(),
+  );
   let restored = 0;
   for await (const lines of batchesOf(tablePath(folder, name))) {
     await tx.execute(sql`

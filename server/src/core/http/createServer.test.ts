@@ -31,7 +31,10 @@ test('the web app is served at /app, compressed, and cached only where names are
     expect(headers['content-security-policy']).toMatch(/connect-src[^;]*crash\.example\.com/);
   }
 
-  const hashed = await app.inject({ url: `/app/${script}`, headers: { 'accept-encoding': 'gzip' } });
+  const hashed = await app.inject({
+    url: `/app/${script}`,
+    headers: { 'accept-encoding': 'gzip' },
+  });
   expect(hashed.headers['cache-control']).toContain('immutable');
   expect(gunzipSync(hashed.rawPayload)).toHaveLength(6000);
 
@@ -44,7 +47,8 @@ test('the web app is served at /app, compressed, and cached only where names are
 });
 
 test('HTTPS is insisted on only where the public address has it', async () => {
-  const headersAt = async (publicUrl) => (await (await serverWith({ publicUrl })).app.inject('/x')).headers;
+  const headersAt = async (publicUrl) =>
+    (await (await serverWith({ publicUrl })).app.inject('/x')).headers;
   expect(await headersAt('https://example.com')).toMatchObject({
     'strict-transport-security': 'max-age=31536000',
     'x-content-type-options': 'nosniff',
@@ -65,10 +69,13 @@ test.each([
 
 test('a fault is logged without what the request or the query held', async () => {
   const { app, lines } = await serverWith();
-  const cause = Object.assign(new Error('invalid input "Sam Rivers" for sam@example.com at +1 415 555 0134'), {
-    code: '22P02',
-    detail: 'Key (mobile)=(+14155550134)',
-  });
+  const cause = Object.assign(
+    new Error('invalid input "Sam Rivers" for sam@example.com at +1 415 555 0134'),
+    {
+      code: '22P02',
+      detail: 'Key (mobile)=(+14155550134)',
+    },
+  );
   app.get('/files/:key', (request) => {
     const error = new DrizzleQueryError('select $1', ['Sam Rivers\n    at home', '012345'], cause);
     request.log.warn({ err: error });

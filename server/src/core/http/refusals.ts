@@ -23,8 +23,8 @@ function refusalFor(error: FastifyError): Refusal {
 export function sendRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, details } = refusalFor(error);
   if (status >= 500 && !(error instanceof Refusal)) {
- request.log.error({ err: error }, 'A request failed');
-}
+    request.log.error({ err: error }, 'A request failed');
+  }
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   const body: RefusalBody = { code, message, details };
   reply.code(status).header('cache-control', 'no-store').type('application/json').send(body);
