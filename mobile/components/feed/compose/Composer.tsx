@@ -1,6 +1,7 @@
 import { limits } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, IconButton, Text, TextField } from '@/components/ui';
+import { IconButton, Text, TextField } from '@/components/ui';
+import { FormScreen } from '@/components/ui/forms';
 import { dropDraft } from '@/hooks/feed/draftFiles';
 import { hasContent, useComposer } from '@/hooks/feed/useComposer';
 import { useGoBack } from '@/hooks/useGoBack';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, DateTimeField, Field, MenuGroup, SwitchRow } from '@/components/ui';
+import { Chip, ChipRow, Field, MenuGroup, SwitchRow } from '@/components/ui';
+import { DateTimeField } from '@/components/ui/forms';
 import { VenuePicker } from '@/components/venues/VenuePicker';
 import { useEvent } from '@/hooks/events/useEvent';
 import { useEvents } from '@/hooks/events/useEventLists';
