@@ -4,8 +4,12 @@ import { i18n } from './i18n';
 
 const KM_A_MILE = 1.609344;
 
-/** Road distances in the UK are in miles too. */
-const inMiles = ['us', 'uk'].includes(getLocales()[0].measurementSystem ?? 'metric');
+const { measurementSystem, regionCode } = getLocales()[0];
+
+/** A browser names no system, so there the region decides. British roads are in miles too. */
+const inMiles = measurementSystem
+  ? measurementSystem !== 'metric'
+  : regionCode === 'US' || regionCode === 'GB';
 
 export const distanceUnitKm = inMiles ? KM_A_MILE : 1;
 

@@ -20,7 +20,7 @@ export const CLOSEST_KM_PER_POINT = 0.0005;
 const FURTHEST_KM_PER_POINT = 0.5;
 const RADIANS = Math.PI / 180;
 
-export const KM_A_DEGREE = EARTH_RADIUS_KM * RADIANS;
+const KM_A_DEGREE = EARTH_RADIUS_KM * RADIANS;
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.min(max, Math.max(min, value));
@@ -81,10 +81,10 @@ export function regionOf({ lat, lng, kmPerPoint }: Camera, { width, height }: Si
   };
 }
 
-export const cameraOf = (region: ReturnType<typeof regionOf>, { height }: Size): Camera => ({
+export const cameraOf = (region: ReturnType<typeof regionOf>, { width }: Size): Camera => ({
   lat: region.latitude,
   lng: region.longitude,
-  kmPerPoint: (region.latitudeDelta * KM_A_DEGREE) / height,
+  kmPerPoint: (region.longitudeDelta * KM_A_DEGREE * Math.cos(region.latitude * RADIANS)) / width,
 });
 
 /** The smallest of 1, 2, 5, 10, 20… (or 0.1, 0.2…) that is at least `value`. */

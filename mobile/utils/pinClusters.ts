@@ -10,7 +10,7 @@ export interface PinGroup extends Position {
 }
 
 /** Room for a pin and its name, in points. */
-const PIN_ROOM = 56;
+const PIN_ROOM = 52;
 const DEEPEST_ZOOM = 20;
 
 /** Gives the pins as they group at a whole zoom level. */

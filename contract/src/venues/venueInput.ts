@@ -11,6 +11,9 @@ export const DRESS_CODE_LENGTH = 120;
 
 const distinct = <Item>(items: Item[]) => [...new Set(items)];
 
+/** Finer digits mean nothing, and a tiny enough number underflows in the database's geometry. */
+const toCentimetre = (degrees: number) => Number(degrees.toFixed(7)) || 0;
+
 /** Kept as written, since people dial it from where the venue is. */
 const phoneField = textField(32)
   .overwrite(toAsciiDigits)
@@ -26,8 +29,8 @@ const venueFields = z.object({
   name: lineField(limits.nameLength),
   description: textField(limits.descriptionLength),
   address: lineField(limits.addressLength),
-  lat: latField,
-  lng: lngField,
+  lat: latField.overwrite(toCentimetre),
+  lng: lngField.overwrite(toCentimetre),
   /** Follows from the position unless given. */
   timeZone: timeZoneField,
   placeRef: blankAsNull(textField(limits.addressLength)),

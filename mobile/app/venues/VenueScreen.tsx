@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { EventStrip } from '@/components/events/EventStrip';
+import { AuthorPostList } from '@/components/feed/AuthorPostList';
 import { GalleryStrip } from '@/components/gallery/GalleryStrip';
 import { DetailHeader, DetailScreen, Pending, Screen } from '@/components/ui';
 import { DoorFacts } from '@/components/venues/profile/DoorFacts';
@@ -72,7 +73,15 @@ export default function VenueScreen({ route, navigation }: ScreenProps<'Venue'>)
         ]}
         footer={<TonightBar venue={venue} />}
       >
-        {header}
+        {(onScroll) => (
+          <AuthorPostList
+            authorType="venue"
+            authorId={id}
+            header={header}
+            onScroll={onScroll}
+            onRefresh={query.refetch}
+          />
+        )}
       </DetailScreen>
       <MediaViewer items={photos} index={photoIndex} onClose={() => setPhotoIndex(null)} />
     </>

@@ -62,7 +62,7 @@ const useStyles = themedStyles(({ colors, scheme }) => ({
     position: 'absolute',
     inset: 0,
     overflow: 'hidden',
-    backgroundColor: scheme === 'dark' ? colors.night : colors.inset,
+    backgroundColor: scheme === 'dark' ? colors.page : colors.accentSoft,
   },
   inert: { pointerEvents: 'none' },
   slot: {

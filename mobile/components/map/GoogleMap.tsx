@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion, useTheme } from '@/hooks/theme';
@@ -13,7 +13,12 @@ const SNAPSHOT_MS = 2000;
 const NO_OTHER_BUSINESSES = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }];
 
 export function GoogleMap(props: CanvasProps) {
-  const { camera, size, markers, origin, onCameraChange, coveredBelow = 0 } = props;
+  const { camera, markers, origin, onCameraChange, coveredBelow = 0 } = props;
+  // Padded at both ends, the map keeps its centre, and fits a region into what is left.
+  const size = useMemo(
+    () => ({ ...props.size, height: Math.max(1, props.size.height - 2 * coveredBelow) }),
+    [props.size, coveredBelow],
+  );
   const { colors, scheme } = useTheme();
   const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);

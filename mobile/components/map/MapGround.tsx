@@ -36,8 +36,9 @@ export function MapGround({ camera, size, origin, lights = [] }: CanvasProps) {
   const firstRing = Math.max(1, Math.floor((away - inView) / ringGap));
   const rings = Array.from({ length: Math.ceil((2 * inView) / ringGap) }, (_, n) => firstRing + n);
   // Labels run towards the middle of the map, so that some stay in view wherever it is dragged.
+  const alongLongSide = size.width > size.height ? 0 : -Math.PI / 2;
   const bearing =
-    away > size.width / 2 ? Math.atan2(-originOffset.y, -originOffset.x) : -Math.PI / 2;
+    away > size.width / 2 ? Math.atan2(-originOffset.y, -originOffset.x) : alongLongSide;
 
   const lightRadius = clamp(LIGHT_KM / camera.kmPerPoint, 44, 130);
   const lit = lights
@@ -50,7 +51,8 @@ export function MapGround({ camera, size, origin, lights = [] }: CanvasProps) {
     <Svg {...size} aria-hidden>
       <Defs>
         <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={colors.accent} stopOpacity={scheme === 'dark' ? 0.2 : 0.16} />
+          <Stop offset={0} stopColor={colors.like} stopOpacity={scheme === 'dark' ? 0.22 : 0.16} />
+          <Stop offset={0.5} stopColor={colors.accent} stopOpacity={0.06} />
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>

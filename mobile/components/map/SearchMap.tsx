@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** The map opens on this many of the nearest venues, rather than on a mostly empty circle. */
-const PINS_IN_FIRST_VIEW = 16;
+const PINS_IN_FIRST_VIEW = 8;
 const NEIGHBOURHOOD_KM = 0.5;
 const MARGIN = 44;
 
@@ -63,7 +63,7 @@ function SizedMap({ area, pins, selectedId, onSelect, children, size }: Props & 
   const camera = isMoved ? moved.camera : firstView(area, pins, size);
   const moveTo = (next: Camera) => setMoved({ camera: next, area: keyOf(area) });
 
-  const zoom = Math.round(zoomOf(camera));
+  const zoom = Math.floor(zoomOf(camera));
   const groupsAt = useMemo(() => clusterPins(pins), [pins]);
   const groups = useMemo(() => groupsAt(zoom), [groupsAt, zoom]);
 
@@ -106,7 +106,7 @@ function SizedMap({ area, pins, selectedId, onSelect, children, size }: Props & 
       const count = members.length;
       const [label, view] = [
         t('venues.count', { count }),
-        <ClusterMarker key={key} count={count} />,
+        <ClusterMarker key={key} pins={members} />,
       ];
       return { key, lat, lng, label, view, onPress: () => openCluster(group) };
     }
@@ -129,7 +129,7 @@ function SizedMap({ area, pins, selectedId, onSelect, children, size }: Props & 
         origin={area}
         lights={pins}
         coveredBelow={clearance}
-        markers={[...nearView.map(markerOf), ...(fix ? [youMarker(fix)] : [])]}
+        markers={[...(fix ? [youMarker(fix)] : []), ...nearView.map(markerOf)]}
       />
       <MapControls
         {...{ camera, locating }}

@@ -8,7 +8,7 @@ import { VenueMarker, youMarker } from './markers';
 
 const STREET_LEVEL = 0.004;
 const WALKABLE_KM = 3;
-const MARGIN = 20;
+const MARGIN = 28;
 
 /** A still map of one venue, drawn back far enough to show you too if you are near. */
 export function SpotMap({ venue }: { venue: Venue }) {

@@ -1,6 +1,6 @@
-import type { Position } from '@nightlife/contract';
+import type { Position, VenuePin } from '@nightlife/contract';
 import { View } from 'react-native';
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Icon, Text } from '@/components/ui';
 import { radii, shadows, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 import { formatCount } from '@/services/format';
@@ -37,13 +37,18 @@ export function VenueMarker({ name, thumbUrl, openNow, selected }: PinProps) {
   );
 }
 
-export function ClusterMarker({ count }: { count: number }) {
+export function ClusterMarker({ pins }: { pins: VenuePin[] }) {
   const styles = useStyles();
   return (
-    <View style={styles.halo}>
-      <View style={styles.cluster}>
-        <Text variant="chip" weight="bold" color="onInk" allowFontScaling={false}>
-          {formatCount(count)}
+    <View style={styles.cluster}>
+      {pins.slice(0, 2).map(({ id, name, thumbUrl }, index) => (
+        <View key={id} style={[styles.ring, index > 0 && styles.overlapping]}>
+          <Avatar name={name} url={thumbUrl} size={32} />
+        </View>
+      ))}
+      <View style={styles.count}>
+        <Text variant="meta" weight="bold" color="onInk" allowFontScaling={false}>
+          {formatCount(pins.length)}
         </Text>
       </View>
     </View>
@@ -53,8 +58,10 @@ export function ClusterMarker({ count }: { count: number }) {
 function YouMarker() {
   const styles = useStyles();
   return (
-    <View style={styles.youHalo}>
-      <View style={styles.you} />
+    <View style={styles.youRing}>
+      <View style={styles.you}>
+        <Icon name="person" size={12} color="white" />
+      </View>
     </View>
   );
 }
@@ -94,21 +101,25 @@ const useStyles = themedStyles(({ colors }) => {
     name: {
       ...disc,
       height: NAME_HEIGHT,
-      maxWidth: 96,
+      maxWidth: 88,
       marginTop: -2,
       paddingHorizontal: 6,
       backgroundColor: colors.raised,
       ...shadows.row,
     },
-    halo: { ...disc, padding: 4, backgroundColor: colors.glass, ...shadows.capsule },
-    cluster: {
+    cluster: { flexDirection: 'row', padding: 6 },
+    overlapping: { marginLeft: -24 },
+    count: {
       ...disc,
-      minWidth: 36,
-      height: 36,
-      paddingHorizontal: 6,
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      minWidth: 22,
+      height: 22,
+      paddingHorizontal: 5,
       backgroundColor: colors.ink,
     },
-    youHalo: { ...disc, padding: 4, backgroundColor: colors.white, ...shadows.tabBar },
-    you: { ...disc, width: 14, height: 14, backgroundColor: colors.like },
+    youRing: { ...disc, padding: 3, backgroundColor: colors.white, ...shadows.tabBar },
+    you: { ...disc, width: 20, height: 20, backgroundColor: colors.like },
   };
 });

@@ -30,7 +30,7 @@ export function HostRow({ type, host: { id, name, viewer }, pictureUrl, children
         onPress={() => navigation.navigate(type === 'venue' ? 'Venue' : 'Promoter', { id })}
         style={styles.link}
       >
-        <Avatar name={name} url={pictureUrl} size={64} />
+        <Avatar name={name} url={pictureUrl} size={52} />
         <View style={styles.words}>
           <Text variant="name" numberOfLines={2} align="left">
             {name}
@@ -39,8 +39,8 @@ export function HostRow({ type, host: { id, name, viewer }, pictureUrl, children
         </View>
       </Touchable>
       <IconButton
-        icon={following ? 'checkmark' : 'add'}
-        variant={following ? 'soft' : 'primary'}
+        icon={following ? 'heart' : 'heart-outline'}
+        variant="plain"
         label={`${t(following ? 'venues.following' : 'venues.follow')} ${name}`}
         selected={following}
         haptic="tap"
@@ -54,8 +54,8 @@ const useStyles = themedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     ...shadows.cover,

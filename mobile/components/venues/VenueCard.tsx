@@ -1,11 +1,12 @@
 import type { NearbyVenue } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Capsule, CoverCard, Icon, IconButton, Tag } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/data';
 import { useShareLink } from '@/hooks/sharing/useShareLink';
+import { useColumnWidth } from '@/hooks/theme';
 import { formatDistance } from '@/services/distanceFormat';
 import { formatCount } from '@/services/format';
 import { joinFacts, priceWords, ratingWords } from '@/services/venueWords';
@@ -14,6 +15,7 @@ import { FollowButton } from './FollowButton';
 import { OpeningCapsule } from './OpeningStatus';
 
 const PICTURE_HEIGHT = 168;
+const ROOM_FOR_TWO_CAPSULES = 375;
 
 export function VenueCard({ venue: listed }: { venue: NearbyVenue }) {
   const { t } = useTranslation();
@@ -21,6 +23,8 @@ export function VenueCard({ venue: listed }: { venue: NearbyVenue }) {
   const share = useShareLink();
   const venue = venueAsOf(listed, useNow());
   const { id, name, goingCount, priceLevel, special } = venue;
+  const total = formatCount(goingCount);
+  const roomy = useColumnWidth() / useWindowDimensions().fontScale >= ROOM_FOR_TWO_CAPSULES;
   return (
     <View>
       <CoverCard
@@ -37,7 +41,7 @@ export function VenueCard({ venue: listed }: { venue: NearbyVenue }) {
         topRight={
           goingCount > 0 && (
             <Capsule
-              title={t('venues.going.brief', { total: formatCount(goingCount) })}
+              title={roomy ? t('venues.going.brief', { total }) : total}
               leading={<Icon name="people" size={16} />}
             />
           )

@@ -1,5 +1,5 @@
 import type { Venue, VenueDetail } from '@nightlife/contract';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useNow } from '@/hooks/data';
 import { api, hasCode } from '@/services/api';
@@ -14,12 +14,13 @@ export const profileOnly = (id: string) => ({ id, has: 'ratingSpread' }) as cons
 
 export const isProfile = (venue: Venue): venue is VenueDetail => 'ratingSpread' in venue;
 
-export function useVenueQuery(id: string) {
-  return useQuery({
+const profileQuery = (id: string) =>
+  queryOptions({
     queryKey: venueKey(id),
     queryFn: ({ signal }) => api.getVenue({ params: { id }, signal }),
   });
-}
+
+export const useVenueQuery = (id: string) => useQuery(profileQuery(id));
 
 /** A venue's profile, or until that arrives whatever a list already holds of it. */
 export function useVenue(id: string) {
@@ -32,8 +33,8 @@ export function useVenue(id: string) {
 
 /** Fetches the profile again, and carries its counts to the lists. */
 export async function refreshCounts(id: string): Promise<void> {
-  await queryClient.invalidateQueries({ queryKey: venueKey(id), refetchType: 'all' });
-  const fresh = queryClient.getQueryData<VenueDetail>(venueKey(id));
+  await queryClient.invalidateQueries({ queryKey: venueKey(id) });
+  const fresh = await queryClient.fetchQuery(profileQuery(id)).catch(() => null);
   if (!fresh) return;
   const { goingCount, ratingAvg, ratingCount } = fresh;
   patchEntity<Venue>(anyVenue(id), (venue) => ({ ...venue, goingCount, ratingAvg, ratingCount }));

@@ -1,4 +1,5 @@
 import {
+  addNights,
   newVenueSchema,
   timeZoneField,
   type Media,
@@ -50,8 +51,10 @@ function valuesOf(venue: VenueDetail) {
   return {
     ...venue,
     minimumAge: String(venue.minimumAge ?? ''),
-    // A night that began yesterday may still be under way.
-    hourExceptions: venue.hourExceptions.filter(({ date }) => date >= venue.opening.night),
+    // Past dates go, but for yesterday, whose opening may still be under way.
+    hourExceptions: venue.hourExceptions.filter(
+      ({ date }) => date >= addNights(venue.opening.night, -1),
+    ),
   };
 }
 

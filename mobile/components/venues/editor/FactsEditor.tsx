@@ -1,7 +1,8 @@
 import { DRESS_CODE_LENGTH, MAX_PRICE_LEVEL } from '@nightlife/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Field, FormTextField, SectionTitle } from '@/components/ui';
+import { Chip, ChipRow, Field, SectionTitle } from '@/components/ui';
+import { FormTextField } from '@/components/ui/forms';
 import type { VenueControl } from '@/hooks/venues/useVenueForm';
 import { priceWords } from '@/services/venueWords';
 

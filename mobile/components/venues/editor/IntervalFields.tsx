@@ -1,7 +1,8 @@
 import { MAX_INTERVALS_A_DAY, type Interval } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, DateTimeField, IconButton, Text } from '@/components/ui';
+import { Button, IconButton, Text } from '@/components/ui';
+import { DateTimeField } from '@/components/ui/forms';
 import { spacing } from '@/constants/theme';
 import { problemMessage } from '@/services/errorMessages';
 

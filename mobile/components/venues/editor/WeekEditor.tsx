@@ -1,4 +1,4 @@
-import { weekdays, type Interval, type Weekday } from '@nightlife/contract';
+import { hasWeeklyHours, weekdays, type Interval, type Weekday } from '@nightlife/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function WeekEditor({ control }: { control: VenueControl }) {
   return (
     <View>
       <SectionTitle title={t('venues.hours.title')} />
-      <Text variant="meta">{t('venues.editor.hoursHint')}</Text>
+      {!hasWeeklyHours(hours) && <Text variant="meta">{t('venues.editor.hoursHint')}</Text>}
       {weekdays.map((day) => (
         <HoursRow
           key={day}

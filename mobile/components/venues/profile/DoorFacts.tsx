@@ -20,7 +20,6 @@ export function DoorFacts({ venue }: { venue: VenueDetail }) {
       !!minimumAge && t('venues.facts.age', { minimumAge }),
     ],
     ['cash-outline', t('venues.facts.priceLevel'), !!priceLevel && priceWords(priceLevel)],
-    ['shirt-outline', t('venues.facts.dressCode'), dressCode],
     [
       'accessibility-outline',
       t('venues.facts.access'),
@@ -28,7 +27,7 @@ export function DoorFacts({ venue }: { venue: VenueDetail }) {
     ],
   ];
   const tiles = facts.flatMap(([icon, label, value]) => (value ? { icon, label, value } : []));
-  if (!tiles.length && !phone && !website) return null;
+  if (!tiles.length && !dressCode && !phone && !website) return null;
   return (
     <Section title={t('venues.facts.title')}>
       <FactGrid>
@@ -36,6 +35,11 @@ export function DoorFacts({ venue }: { venue: VenueDetail }) {
           <FactTile key={tile.icon} {...tile} />
         ))}
       </FactGrid>
+      {!!dressCode && (
+        <FactGrid>
+          <FactTile icon="shirt-outline" label={t('venues.facts.dressCode')} value={dressCode} />
+        </FactGrid>
+      )}
       <View>
         {!!phone && (
           <MenuRow

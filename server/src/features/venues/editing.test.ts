@@ -35,6 +35,11 @@ test('what people type is tidied, and a later edit touches nothing else', async 
   });
 });
 
+test('a position is kept to the centimetre', async () => {
+  const venue = await createVenue(organiser, { lat: 5e-324, lng: 1.123456789 });
+  expect(venue).toMatchObject({ lat: 0, lng: 1.1234568 });
+});
+
 const closedOn = (date) => ({ date, intervals: [] });
 
 test.each([

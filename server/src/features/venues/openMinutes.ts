@@ -37,9 +37,15 @@ export const clockReadings = (now: Date) =>
   minutesToRead(now).map((minute) => new Date(minute * MINUTE).toISOString());
 
 /** Whether the venue `v` is open, given `clockReadings(now)`. */
-export const openAt = (readings: Operand<string[]>) => sql`(not v.temporarily_closed and (
-  select case when v.dated_scope @> minute then v.dated_open @> minute
-    else v.weekly_open @> (minute % ${MINUTES_A_WEEK}) end
-  from (
-    select (date_part('epoch', max(reading at time zone v.time_zone)) / 60)::int as minute
-    from unnest(${readings}::timestamptz[]) reading) wall))`;
+export function openAt(readings: Operand<string[]>) {
+  const shown = minutesToRead(new Date(0)).map(
+    (_, index) =>
+      sql`(select (${readings}::timestamptz[])[${sql.raw(String(index + 1))}])
+        at time zone v.time_zone`,
+  );
+  return sql`(not v.temporarily_closed and (
+    select case when v.dated_scope @> minute then v.dated_open @> minute
+      else v.weekly_open @> (minute % ${MINUTES_A_WEEK}) end
+    from (select (date_part('epoch', greatest(${sql.join(shown, sql`,`)})) / 60)::int as minute
+      offset 0) wall))`;
+}

@@ -1,79 +1,24 @@
 import {
   arcOfChord,
-  chordOfArc,
   idField,
-  limits,
   MAX_VENUE_PINS,
-  spacePoint,
   type endpoints,
-  type Mood,
   type Received,
-  type SearchRemedy,
   type VenueFilter,
   type VenuePin,
-  type VenueSort,
 } from '@nightlife/contract';
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Context, ViewerContext } from '../../core/context';
 import { cutPage, decodeCursor } from '../../core/cursor';
-import { statement } from '../../core/database/statement';
-import { areaOf } from '../../core/geo';
-import { invalidField } from '../../core/refusal';
-import { foldForSearch } from '../../core/searchText';
 import { thumbUrl } from '../../views/media';
 import { goingTonight, venueColumns, venueView, type StoredVenue } from '../../views/venue';
+import { matchOf, searchStatement, type Holes } from './matching';
 import { clockReadings, openAt } from './openMinutes';
+import { remedyFor } from './remedy';
 
-interface Match {
-  centre: string;
-  reach: number;
-  moods: Mood[] | null;
-  /** A `like` pattern for each word typed. */
-  name: string[] | null;
-  readings: string[] | null;
-}
-
-type Holes<Params> = Record<keyof Params, Placeholder>;
-
-/** Folding leaves no `%` or `_`. Punctuation alone matches only a name that is the same. */
-function namePatterns(typed: string): string[] {
-  const words = typed.split(/\s+/).flatMap((word) => foldForSearch(word) || []);
-  return words.length ? words.map((word) => `%${word}%`) : [''];
-}
-
-function matchOf({ now }: Context, filter: VenueFilter): Match {
-  const area = areaOf(filter);
-  if (!area) throw invalidField('lat', 'required', 'Give lat and lng to search around.');
-  return {
-    centre: `(${spacePoint(area).join()})`,
-    reach: chordOfArc(area.radiusKm),
-    moods: filter.mood?.length ? filter.mood : null,
-    name: filter.q ? namePatterns(filter.q) : null,
-    readings: filter.openNow ? clockReadings(now) : null,
-  };
-}
-
-/** Hides a value from the planner, which then keeps one plan instead of making one per request. */
-const opaque = (value: Placeholder, type: string) => sql`(select ${value}::${sql.raw(type)})`;
-
-const chordTo = (centre: Placeholder) => sql`(v.point <-> ${opaque(centre, 'cube')})`;
-
-function matching({ centre, reach, moods, name, readings }: Holes<Match>) {
-  const [anyMood, typed] = [opaque(moods, 'text[]'), opaque(name, 'text[]')];
-  return sql`
-    v.point <@ (select cube_enlarge(${centre}::cube, ${reach}::float8, 3))
-    and ${chordTo(centre)} <= ${opaque(reach, 'float8')} and v.listed
-    and coalesce(v.mood_tags && ${anyMood}, true)
-    and coalesce(v.search_name like all (${typed}::text[]), true)
-    and (${opaque(readings, 'timestamptz[]')} is null or ${openAt(opaque(readings, 'timestamptz[]'))})`;
-}
-
-/** The average as if five more people had given 3.5, so that one rave does not top the list. */
-const weightedRating = sql`case when v.rating_count = 0 then 0
-  else (v.rating_sum + 17.5::float8) / (v.rating_count + 5) end`;
-
-interface PageParams extends Match {
+/** Lists go by rank, then distance, then id. */
+interface Paging {
   viewerId: string;
   now: Date;
   count: number;
@@ -84,34 +29,47 @@ interface PageParams extends Match {
 
 type Found = StoredVenue & { rank: number; chord: number };
 
-/** Lists go by `rank`, then distance, then id. With no rank the index gives the order itself. */
-const pageStatement = (rankOf?: (now: Placeholder) => SQL) =>
-  statement<PageParams, Found>((params) => {
-    const rank = rankOf ? sql`(${rankOf(params.now)})::float8` : sql`0::float8`;
-    const chord = chordTo(params.centre);
-    const count = opaque(params.count, 'int');
-    const cut = rankOf
-      ? sql`order by rank, chord, v.id limit ${count}`
-      : sql`order by chord fetch first ${count} rows with ties`;
-    return sql`
-      select ${venueColumns(params)}, v.rank, v.chord
-      from (
-        select v.*, ${rank} as rank, ${chord} as chord from venues v
-        where ${matching(params)} and (${rank}, ${chord}, v.id) > (
-          ${opaque(params.afterRank, 'float8')}, ${opaque(params.afterChord, 'float8')},
-          ${opaque(params.afterId, 'uuid')})
-        ${cut}) v
-      order by v.rank, v.chord, v.id limit ${count}`;
-  });
+/** A limit that the planner can read tempts it to plan every request afresh. */
+const pageSize = ({ count }: Holes<Paging>) => sql`(select ${count}::int)`;
 
-const selectPage: Record<VenueSort, ReturnType<typeof pageStatement>> = {
-  distance: pageStatement(),
-  rating: pageStatement(() => sql`-${weightedRating}`),
-  popular: pageStatement((now) => sql`-${goingTonight(now)}`),
+/** The index gives the venues nearest first, so this reads little more than it returns. */
+const selectNearestPage = searchStatement<Paging, Found>(({ chord, matches }, paging) => {
+  const unseen = sql`(${chord}, v.id) > (${paging.afterChord}::float8, ${paging.afterId}::uuid)`;
+  return sql`
+    select ${venueColumns(paging)}, 0 as rank, v.chord
+    from (
+      select v.*, ${chord} as chord from venues v where ${matches(unseen)}
+      order by chord fetch first ${pageSize(paging)} rows with ties) v
+    order by v.chord, v.id limit ${pageSize(paging)}`;
+});
+
+const rankedPage = (scoreOf: (paging: Holes<Paging>) => SQL) =>
+  searchStatement<Paging, Found>(
+    ({ chord, matches }, paging) => sql`
+      with matched as materialized (
+        select v.id, -(${scoreOf(paging)})::float8 as rank, ${chord} as chord
+        from venues v where ${matches()})
+      select ${venueColumns(paging)}, page.rank, page.chord
+      from (
+        select * from matched where (rank, chord, id) >
+          (${paging.afterRank}::float8, ${paging.afterChord}::float8, ${paging.afterId}::uuid)
+        order by rank, chord, id limit ${pageSize(paging)}) page
+      join venues v on v.id = page.id
+      order by page.rank, page.chord, page.id`,
+  );
+
+/** The average as if five more people had given 3.5, so that one rave does not top the list. */
+const weightedRating = sql`case when v.rating_count = 0 then 0
+  else (v.rating_sum + 17.5::float8) / (v.rating_count + 5) end`;
+
+const selectPage = {
+  distance: selectNearestPage,
+  rating: rankedPage(() => weightedRating),
+  popular: rankedPage(({ now }) => goingTonight(now)),
 };
 
 const positionSchema = z.tuple([z.number(), z.number(), idField]);
-const START = [-Infinity, 0, '00000000-0000-0000-0000-000000000000'] as const;
+const START = [-Infinity, -1, '00000000-0000-0000-0000-000000000000'] as const;
 
 export async function listVenues(
   ctx: ViewerContext,
@@ -136,12 +94,11 @@ export async function listVenues(
 
 type StoredPin = Omit<VenuePin, 'thumbUrl'> & { coverKey: string | null };
 
-const selectPins = statement<Match & { count: number; pinReadings: string[] }, StoredPin>(
-  (params) => sql`
+const selectPins = searchStatement<{ count: number; pinReadings: string[] }, StoredPin>(
+  ({ chord, matches }, { count, pinReadings }) => sql`
     select v.id, v.name, v.lat, v.lng, v.photos -> 0 ->> 'fileKey' as "coverKey",
-      ${openAt(params.pinReadings)} as "openNow"
-    from venues v where ${matching(params)}
-    order by ${chordTo(params.centre)} limit ${params.count}`,
+      ${openAt(pinReadings)} as "openNow"
+    from venues v where ${matches()} order by ${chord} limit ${count}`,
 );
 
 export async function listPins(ctx: Context, filter: VenueFilter) {
@@ -154,40 +111,4 @@ export async function listPins(ctx: Context, filter: VenueFilter) {
     .slice(0, MAX_VENUE_PINS)
     .map(({ coverKey, ...pin }) => ({ ...pin, thumbUrl: thumbUrl(ctx.origin, coverKey) }));
   return { items, truncated: pins.length > MAX_VENUE_PINS };
-}
-
-const selectNearest = statement<Match, { chord: number }>(
-  (match) => sql`
-    select ${chordTo(match.centre)} as chord from venues v where ${matching(match)}
-    order by chord limit 1`,
-);
-
-/** Filters to drop, least missed first. */
-const CONCESSIONS: SearchRemedy['drop'][] = [
-  [],
-  ['openNow'],
-  ['mood'],
-  ['openNow', 'mood'],
-  ['q'],
-  ['openNow', 'mood', 'q'],
-];
-
-const RADIUS_STEP_KM = 5;
-
-async function remedyFor(ctx: Context, filter: VenueFilter): Promise<SearchRemedy | null> {
-  const inUse = { openNow: filter.openNow, mood: filter.mood?.length, q: filter.q };
-  const remedies: SearchRemedy[] = [];
-  for (const concession of CONCESSIONS) {
-    const drop = concession.filter((name) => inUse[name]);
-    if (remedies.some((tried) => tried.drop.join() === drop.join())) continue;
-    const widest = { ...filter, radiusKm: limits.maxRadiusKm };
-    for (const name of drop) delete widest[name];
-    const [nearest] = await selectNearest(ctx.db, matchOf(ctx, widest));
-    if (!nearest) continue;
-    const km = arcOfChord(nearest.chord);
-    const wider = Math.min(Math.ceil(km / RADIUS_STEP_KM) * RADIUS_STEP_KM, limits.maxRadiusKm);
-    remedies.push({ drop, radiusKm: km <= filter.radiusKm ? null : wider });
-  }
-  const changes = ({ drop, radiusKm }: SearchRemedy) => drop.length + (radiusKm ? 1 : 0);
-  return remedies.sort((a, b) => changes(a) - changes(b))[0] ?? null;
 }
