@@ -13,7 +13,7 @@ function findChromium() {
 }
 
 /** The installed Chromium, unable to look up any other machine. */
-export const launchOptions = (...args) => ({
+export const launchOptions = (...args: string[]) => ({
   executablePath: findChromium(),
   args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', ...args],
 });
