@@ -1,3 +1,6 @@
+// Expo installs the loader when it first runs, which must be before the loader is wrapped.
+import 'expo';
+
 declare global {
   /** Metro's loader for `import()`. It fetches each path once. */
   var __loadBundleAsync: (path: string) => Promise<void>;
