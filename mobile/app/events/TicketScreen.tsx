@@ -2,7 +2,7 @@ import { eventPhase, type Ticket } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { EventPicture } from '@/components/events/EventPicture';
 import { TicketPager } from '@/components/tickets/TicketPager';
@@ -63,24 +63,17 @@ function OrderTickets({ opened, tickets }: { opened: Ticket; tickets: Ticket[] }
   return (
     <ScreenScroll contentContainerStyle={styles.content}>
       <View style={styles.poster}>
-        <EventPicture
-          blurred
-          picture={event.picture}
-          style={[StyleSheet.absoluteFill, styles.picture]}
-        />
-        <View style={styles.caption}>
-          <EventPicture picture={event.picture} style={styles.flyer} />
-          <View style={styles.words}>
-            <Text variant="cardTitle" color="white" role="heading" numberOfLines={2}>
-              {event.title}
-            </Text>
-            <Text variant="chip" color="white">
-              {whenText(event, now)}
-            </Text>
-            <Text color="white" numberOfLines={1}>
-              {event.venueName}
-            </Text>
-          </View>
+        <EventPicture picture={event.picture} style={styles.flyer} />
+        <View style={styles.words}>
+          <Text variant="cardTitle" color="white" role="heading" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="chip" color="white">
+            {whenText(event, now)}
+          </Text>
+          <Text color="white" numberOfLines={1}>
+            {event.venueName}
+          </Text>
         </View>
       </View>
       <TicketPager tickets={tickets} startAt={tickets.indexOf(opened)} />
@@ -104,17 +97,18 @@ function OrderTickets({ opened, tickets }: { opened: Ticket; tickets: Ticket[] }
 
 const useStyles = themedStyles(({ colors }) => ({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
-  poster: { zIndex: 1, marginHorizontal: spacing.md, borderRadius: radii.card, ...shadows.cover },
-  picture: { borderRadius: radii.card },
   flyer: { width: 72, height: 90, borderRadius: radii.thumb },
   words: { flex: 1, gap: 2 },
-  caption: {
+  poster: {
+    zIndex: 1,
+    marginHorizontal: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.night,
+    ...shadows.cover,
   },
   links: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.md },
 }));

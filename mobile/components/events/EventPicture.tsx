@@ -9,20 +9,17 @@ const ABOVE_THE_MIDDLE = { left: '50%', top: '36%' };
 
 interface Props {
   picture: Media | null;
-  /** Only its colours, to put words on. */
-  blurred?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function EventPicture({ picture, blurred, style }: Props) {
+export function EventPicture({ picture, style }: Props) {
   return (
     <View style={[styles.frame, style]}>
       {picture ? (
         <Picture
           source={picture}
-          blurRadius={blurred ? 30 : 0}
           contentPosition={ABOVE_THE_MIDDLE}
-          style={[StyleSheet.absoluteFill, blurred && styles.bleeding]}
+          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Gradient name="cover" />
@@ -31,8 +28,4 @@ export function EventPicture({ picture, blurred, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  // A blur fades at its edges, so they are kept outside the frame.
-  bleeding: { transform: [{ scale: 2.5 }] },
-});
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

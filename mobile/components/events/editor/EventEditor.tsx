@@ -3,14 +3,8 @@ import { useState } from 'react';
 import { Controller, useFormState, useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/media/PhotoField';
-import {
-  Button,
-  ChipRow,
-  Field,
-  FormDateTimeField,
-  FormScreen,
-  FormTextField,
-} from '@/components/ui';
+import { Button, ChipRow, Field } from '@/components/ui';
+import { FormDateTimeField, FormScreen, FormTextField } from '@/components/ui/forms';
 import { useEventSaver, useVenueTimeZone } from '@/hooks/events/useEventTools';
 import { useZodForm } from '@/hooks/forms';
 import { ApiError } from '@/services/api';

@@ -2,14 +2,8 @@ import { ticketingLimits } from '@nightlife/contract';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  FormDateTimeField,
-  FormTextField,
-  IconButton,
-  SectionTitle,
-  Text,
-} from '@/components/ui';
+import { Button, IconButton, SectionTitle, Text } from '@/components/ui';
+import { FormDateTimeField, FormTextField } from '@/components/ui/forms';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 import { blankTicketType } from '@/utils/eventForm';
