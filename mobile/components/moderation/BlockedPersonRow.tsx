@@ -36,5 +36,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...shadows.row,
   },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1 },
 }));

@@ -50,7 +50,7 @@ describe('an upload', () => {
     expect([await statusOf(avatar), await isOnDisk(avatar)]).toEqual([404, false]);
   });
 
-  test('goes with its erased account, attached or not', async () => {
+  test('goes when its account is erased', async () => {
     const { account, avatar } = await accountWithAvatar();
     await deactivate(account);
     await server.advanceClock(29 * DAY);
