@@ -62,3 +62,14 @@ export function layOutGallery(outline: GallerySpan[], kind?: Media['kind']): Gal
 
 export const spansWithin = ({ spans }: GalleryLayout, { start, count }: Stretch) =>
   spans.filter((placed) => placed.start < start + count && placed.start + placed.count > start);
+
+/** A binary search, for a test that holds up to some index and not beyond; 0 if it never holds. */
+export function lastIndexWhere(length: number, holds: (index: number) => boolean): number {
+  let [low, high] = [0, length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (holds(middle)) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}

@@ -11,7 +11,7 @@ import type { Selected } from '@/hooks/gallery/useSelection';
 import { useBottomClearance, useColumnWidth } from '@/hooks/theme';
 import { showError } from '@/services/errorMessages';
 import { wordHour } from '@/services/galleryWords';
-import { COLUMNS, type GridRow } from '@/utils/galleryLayout';
+import { COLUMNS, lastIndexWhere, type GridRow } from '@/utils/galleryLayout';
 import { GalleryTile, type TileActions } from './GalleryTile';
 import { HOUR_BAR_HEIGHT, HourBar } from './HourBar';
 import { HourHeading } from './HourHeading';
@@ -57,20 +57,23 @@ export function GalleryGrid(props: Props) {
 
   const follow: ScrollHandler = (event) => {
     onScroll(event);
-    if (!list.current || !rows.length) return;
+    if (!list.current) return;
+    const { getFirstItemOffset, getLayout } = list.current;
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
-    const underBar = contentOffset.y + barHeight - list.current.getFirstItemOffset();
-    let index = Math.max(0, list.current.getFirstVisibleIndex());
-    while (
-      index + 1 < rows.length &&
-      (list.current.getLayout(index + 1)?.y ?? 0) <= underBar + GAP
-    ) {
-      index += 1;
-    }
+    const underBar = contentOffset.y + barHeight + spacing.gutter - getFirstItemOffset();
+    const row =
+      rows[lastIndexWhere(rows.length, (index) => (getLayout(index)?.y ?? 0) <= underBar)];
     const atEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - GAP;
-    setStep(Math.floor((rows[index]?.start ?? 0) / LOAD_STEP));
-    setHour(rows.at(atEnd ? -1 : index)?.hour);
+    setStep(Math.floor((row?.start ?? 0) / LOAD_STEP));
+    setHour((atEnd ? rows.at(-1) : row)?.hour);
   };
+
+  async function jumpTo(index: number) {
+    const jump = () => list.current?.scrollToIndex({ index, viewOffset: -barHeight });
+    // The first jump goes by estimates, and measuring the rows where it lands can move them.
+    await jump();
+    await jump();
+  }
 
   function pull() {
     setPulled(true);
@@ -135,9 +138,7 @@ export function GalleryGrid(props: Props) {
           gallery={gallery}
           hours={hours}
           current={hour}
-          onJump={({ row }) =>
-            void list.current?.scrollToIndex({ index: row, viewOffset: -barHeight })
-          }
+          onJump={({ row }) => void jumpTo(row)}
         />
       )}
     </View>

@@ -47,8 +47,13 @@ export const GalleryTile = memo(function GalleryTile(props: Props) {
     if (item) onToggle([item]);
   }
 
+  // The list places distant rows by estimate, which only a whole height keeps exact.
   return (
-    <View ref={frame} collapsable={false} style={[styles.frame, { width: size, height: size }]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[styles.frame, { width: size, height: Math.round(size) }]}
+    >
       {item && (
         <Touchable
           role={selecting ? 'checkbox' : 'button'}

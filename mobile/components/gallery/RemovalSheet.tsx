@@ -6,7 +6,8 @@ import {
 } from '@nightlife/contract';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
+import { FormTextField } from '@/components/ui/forms';
 import { useZodForm } from '@/hooks/forms';
 import { useRequestRemoval } from '@/hooks/gallery/useItemEdits';
 import { TextSheet } from './TextSheet';
