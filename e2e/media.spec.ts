@@ -45,6 +45,7 @@ test('a report keeps its words through a failure, then hides the photo from the 
   await button(page, 'Send report').click();
   await expect(page.getByText('Couldn’t reach Nightlife')).toBeVisible();
 
+  await expectAccessible(page);
   const sent = page.waitForRequest('**/reports');
   await button(page, 'Send report').click();
   expect((await sent).postDataJSON().reason).toBe('privacy: Taken in the cloakroom');
