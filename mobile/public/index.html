@@ -19,6 +19,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. With none, a list finds that all its rows are 0 tall,
+         so it draws every one of them and asks for page after page. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -12,7 +12,8 @@ function word(key: string, fallback: ParseKeys, values: Record<string, unknown>)
 /** A failure in the user's words. Its text may use the refusal's details, and `minutes` to wait. */
 export function errorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('errors.unknown');
-  const { retryAfterSeconds } = error.details;
+  const { retryAfterSeconds, fields = {} } = error.details;
+  if (Object.values(fields).includes('invalid_mobile')) return problemMessage('invalid_mobile');
   const minutes = retryAfterSeconds === undefined ? undefined : Math.ceil(retryAfterSeconds / 60);
   return word(`errors.${error.code}`, 'errors.unknown', { ...error.details, minutes });
 }

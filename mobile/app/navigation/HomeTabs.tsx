@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { lazy } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { BottomCoverContext } from '@/hooks/theme';
 import NewsScreen from '../tabs/NewsScreen';
 import WalletScreen from '../tabs/WalletScreen';
@@ -19,7 +21,7 @@ export function HomeTabs() {
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary isTab>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       >
         <Tabs.Screen name="News" component={NewsScreen} />
         <Tabs.Screen name="Venues" component={VenuesScreen} />
@@ -30,3 +32,18 @@ export function HomeTabs() {
     </BottomCoverContext>
   );
 }
+
+function TabScene({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  return (
+    <View style={[styles.scene, !focused && styles.covered]}>
+      <ScreenBoundary isTab>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // In a browser the other tabs lie under the open one, still painted and in reach of the keyboard.
+  covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
+});

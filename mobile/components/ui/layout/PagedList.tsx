@@ -120,13 +120,14 @@ function MoreRow({ query }: { query: Paging }) {
   if (!online) return null;
   return (
     <View style={styles.more}>
-      {query.loadMoreFailed && !query.isLoadingMore ? (
+      {query.isLoadingMore && (
+        <ActivityIndicator color={colors.muted} aria-label={t('common.loading')} />
+      )}
+      {query.loadMoreFailed && !query.isLoadingMore && (
         <>
           <Text>{t('common.failed.more')}</Text>
           <Button variant="secondary" label={t('common.retry')} onPress={query.loadMore} />
         </>
-      ) : (
-        <ActivityIndicator color={colors.muted} aria-label={t('common.loading')} />
       )}
     </View>
   );
@@ -135,5 +136,5 @@ function MoreRow({ query }: { query: Paging }) {
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.gutter },
   pending: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
-  more: { alignItems: 'center', gap: spacing.sm, padding: spacing.section },
+  more: { alignItems: 'center', gap: spacing.sm, minHeight: 68, padding: spacing.section },
 });
