@@ -3,6 +3,7 @@ import { limits } from '@nightlife/contract';
 import { eq, lt, sql, type SQL } from 'drizzle-orm';
 import { before, DAY, MINUTE } from '../../core/clock';
 import type { Context, Viewer } from '../../core/context';
+import { batchedLookup } from '../../core/database/batchedLookup';
 import { sessions } from '../../core/database/schema';
 import { statement } from '../../core/database/statement';
 import { broadcast } from '../../core/live';
@@ -21,17 +22,21 @@ export async function startSession({ db, now }: Context, userId: string): Promis
   return token;
 }
 
-const findViewer = statement<{ tokenHash: string }, Viewer & { lastUsedMs: number }>(
-  ({ tokenHash }) => sql`
-    select u.id, s.id as "sessionId", 
-      u.is_organiser or ${managesAnyHost(sql`u.id`)} as "isOrganiser",
-      date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs"
-    from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${tokenHash} and u.status = 'active'`,
+/** Every signed-in request begins here. The inner `select` keeps one plan for any number of keys. */
+const findViewer = batchedLookup(
+  statement<{ keys: string[] }, Viewer & { key: string; lastUsedMs: number }>(
+    ({ keys }) => sql`
+      select key, viewer.* from unnest((select ${keys}::text[])) key cross join lateral (
+        select u.id, s.id as "sessionId",
+          u.is_organiser or ${managesAnyHost(sql`u.id`)} as "isOrganiser",
+          date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs"
+        from sessions s join users u on u.id = s.user_id
+        where s.token_hash = key and u.status = 'active' offset 0) viewer`,
+  ),
 );
 
 export async function authenticate({ db, now }: Context, token: string) {
-  const [viewer] = await findViewer(db, { tokenHash: hashToken(token) });
+  const viewer = await findViewer(db, hashToken(token));
   if (!viewer) return undefined;
   const idle = now.getTime() - viewer.lastUsedMs;
   if (idle >= LIFETIME) return undefined;
