@@ -5,7 +5,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { Card, Icon } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { usePostActions } from '@/hooks/feed/usePostActions';
-import { useSetLiked } from '@/hooks/feed/usePosts';
+import { useLike } from '@/hooks/feed/usePosts';
 import { usePulse } from '@/hooks/feed/usePulse';
 import { useTaps } from '@/hooks/feed/useTaps';
 import { PostBody } from './card/PostBody';
@@ -32,11 +32,11 @@ const burstStyle = (pulse: Animated.Value) => ({
 export const PostCard = memo(function PostCard({ post, detail }: Props) {
   const { t } = useTranslation();
   const { open, share, showMenu } = usePostActions(post, detail?.onGone);
-  const setLiked = useSetLiked(post);
+  const { like, toggleLike } = useLike(post);
   const { pulse, play } = usePulse(700);
   const tap = useTaps(() => {
     play();
-    setLiked(true);
+    like();
   });
   const whole = detail !== undefined;
 
@@ -57,7 +57,7 @@ export const PostCard = memo(function PostCard({ post, detail }: Props) {
       <PostTags post={post} />
       <PostFooter
         post={post}
-        onLike={setLiked}
+        onLike={toggleLike}
         onComment={detail?.onComment ?? open}
         onShare={share}
         onMenu={showMenu}

@@ -62,7 +62,7 @@ const withLike = (post: Post, liked: boolean): Post =>
         viewer: { ...post.viewer, liked },
       };
 
-export function useSetLiked({ id, viewer }: Post): (liked: boolean) => void {
+export function useLike({ id, viewer }: Post) {
   const { set } = useQueuedToggle<Post>({
     name: 'like',
     entity: postRef(id),
@@ -70,8 +70,15 @@ export function useSetLiked({ id, viewer }: Post): (liked: boolean) => void {
     apply: withLike,
     send: (liked) => api[liked ? 'likePost' : 'unlikePost']({ params: { id } }),
   });
-  return (liked) => {
+
+  function setLiked(liked: boolean) {
     haptic(liked ? 'tap' : 'select');
     set(liked);
+  }
+
+  return {
+    like: () => setLiked(true),
+    // Read from the cache, because quick taps can outrun the card's redraw.
+    toggleLike: () => setLiked(!(findEntity(postRef(id))?.viewer ?? viewer).liked),
   };
 }

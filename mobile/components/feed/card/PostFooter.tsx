@@ -11,7 +11,7 @@ import { formatCount } from '@/services/format';
 
 interface Props {
   post: Post;
-  onLike: (liked: boolean) => void;
+  onLike: () => void;
   onComment: () => void;
   onShare: () => void;
   onMenu: () => void;
@@ -29,7 +29,7 @@ export function PostFooter({ post, onLike, onComment, onShare, onMenu }: Props) 
 
   function toggle() {
     if (!liked) play();
-    onLike(!liked);
+    onLike();
   }
 
   return (
