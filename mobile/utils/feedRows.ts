@@ -1,7 +1,7 @@
 import type { FeedFilter, FeedPost, Post, PostComment } from '@nightlife/contract';
 
 export interface Marker {
-  id: 'caughtUp' | 'nearby';
+  id: 'caughtUp' | 'nearby' | 'suggestions';
 }
 
 export type FeedRow = Post | Marker;
@@ -12,6 +12,7 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 const CAUGHT_UP: Marker = { id: 'caughtUp' };
 const NEARBY: Marker = { id: 'nearby' };
+const SUGGESTIONS: Marker = { id: 'suggestions' };
 
 /** Pinned posts, then the feed without them, marked where followed posts grow old and nearby begin. */
 export function feedRows(pinned: Post[], posts: FeedPost[], filter: FeedFilter, now: Date) {
@@ -27,6 +28,12 @@ export function feedRows(pinned: Post[], posts: FeedPost[], filter: FeedFilter, 
     rows.push(post);
   }
   return rows;
+}
+
+/** Venues to follow go below the first post, which so stays on the first screen. */
+export function withSuggestions(rows: FeedRow[]): FeedRow[] {
+  const at = rows.findIndex(isPost) + 1;
+  return at === 0 ? rows : [...rows.slice(0, at), SUGGESTIONS, ...rows.slice(at)];
 }
 
 /** Puts comments that were just written at the end of their threads, unless already loaded. */

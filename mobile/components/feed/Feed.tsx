@@ -1,7 +1,7 @@
 import type { FeedFilter } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TonightRow } from '@/components/events/TonightRow';
@@ -17,7 +17,7 @@ import { useSearchArea } from '@/hooks/location/useSearchArea';
 import { useReducedMotion } from '@/hooks/theme';
 import { queryClient } from '@/services/cache';
 import { now } from '@/services/clock';
-import { feedRows, isPost, type FeedRow } from '@/utils/feedRows';
+import { feedRows, isPost, withSuggestions, type FeedRow } from '@/utils/feedRows';
 import { CaughtUp, FeedEnd, NearbyDivider } from './FeedMarkers';
 import { LivePill } from './LivePill';
 import { PostCard } from './PostCard';
@@ -45,10 +45,15 @@ export function Feed({ filter, onFilter }: Props) {
   const live = useLiveFeed(filter, area, isReloading ? undefined : query.pages[0]?.asOf);
   const list = useRef<FlashListRef<FeedRow>>(null);
 
-  const rows = feedRows(pinned, query.items, filter, now());
+  // Once offered, they stay until a refresh, so that several venues can be followed in a row.
+  const [suggests, setSuggests] = useState(false);
+  const followsNothing = query.pages.length > 0 && query.items[0]?.section !== 'following';
+  if (!suggests && followsNothing && (filter === 'all' || filter === 'following'))
+    setSuggests(true);
+
+  const posts = feedRows(pinned, query.items, filter, now());
+  const rows = suggests ? withSuggestions(posts) : posts;
   const unseen = live.arrivals.filter((id) => !rows.some((row) => row.id === id));
-  const hasFollowed = query.items[0]?.section === 'following';
-  const suggests = !query.isPending && !hasFollowed && (filter === 'all' || filter === 'following');
 
   // What was just posted or revealed comes to the top of the screen, past the rows above the feed.
   const pinnedCount = useRef(0);
@@ -63,6 +68,11 @@ export function Feed({ filter, onFilter }: Props) {
     list.current?.scrollToOffset({ offset: 0, animated });
   }
 
+  function refreshExtras() {
+    setSuggests(false);
+    return queryClient.invalidateQueries({ queryKey: ['events'] });
+  }
+
   function takeNextStep() {
     if (filter === 'all') navigation.navigate('Compose');
     else if (filter === 'following') navigation.navigate('Tabs', { screen: 'Venues' });
@@ -72,7 +82,12 @@ export function Feed({ filter, onFilter }: Props) {
   function renderRow({ item }: { item: FeedRow }) {
     if (isPost(item)) return <PostCard post={item} />;
     if (item.id === 'nearby') return <NearbyDivider radiusKm={area?.radiusKm} />;
-    return <CaughtUp onJump={() => onFilter('nearby')} />;
+    if (item.id === 'caughtUp') return <CaughtUp onJump={() => onFilter('nearby')} />;
+    return (
+      <View style={styles.fullWidth}>
+        <VenueSuggestions />
+      </View>
+    );
   }
 
   const empty = {
@@ -91,12 +106,12 @@ export function Feed({ filter, onFilter }: Props) {
         query={query}
         data={rows}
         renderItem={renderRow}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: ['events'] })}
+        onRefresh={refreshExtras}
         header={
           <View style={styles.header}>
             {filter === 'all' && <RatingPrompt />}
             {filter === 'all' && <TonightRow />}
-            {suggests && <VenueSuggestions />}
+            {suggests && rows.length === 0 && <VenueSuggestions />}
           </View>
         }
         empty={needsPlace ? <PlacePrompt /> : empty}
@@ -121,4 +136,8 @@ export function Feed({ filter, onFilter }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, header: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: spacing.sm },
+  fullWidth: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.md },
+});

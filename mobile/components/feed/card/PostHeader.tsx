@@ -5,7 +5,7 @@ import { Avatar, Capsule, Icon, Text } from '@/components/ui';
 import { radii, shadows, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/data';
 import { useOpenAuthor } from '@/hooks/feed/usePostActions';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles, useColumnWidth } from '@/hooks/theme';
 import { formatAgo, formatSpan } from '@/services/format';
 import { joinFacts } from '@/services/venueWords';
 import { isolate } from '@/utils/postText';
@@ -15,6 +15,7 @@ export function PostHeader({ post }: { post: Post }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
+  const isRoomy = useColumnWidth() >= 375;
   const openAuthor = useOpenAuthor();
   const { author, venue, promoEndsAt } = post;
   const facts = [
@@ -32,7 +33,7 @@ export function PostHeader({ post }: { post: Post }) {
       />
       {promoEndsAt && (
         <View style={styles.badge}>
-          <Icon name="flash" size={16} color="white" />
+          {isRoomy && <Icon name="flash" size={16} color="white" />}
           <View>
             <Text variant="tag" color="white" weight="bold" maxFontSizeMultiplier={1.3}>
               {t('feed.post.special')}
@@ -62,8 +63,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: 10,
-    paddingRight: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.plum,

@@ -44,9 +44,7 @@ export function CommentBox({ post, replyingTo, onStopReplying, onSend, inputRef 
   const voice: Author = asHost
     ? post.author
     : { type: 'user', id: me.id, name: me.name, avatarUrl: me.avatarUrl };
-  const prompt = asHost
-    ? t('feed.comments.fieldAs', { name: voice.name })
-    : t('feed.comments.field');
+  const voiceHint = hasTwoVoices ? t('feed.comments.speakingAs', { name: voice.name }) : undefined;
 
   function send() {
     const checked = newCommentSchema.shape.text.safeParse(text);
@@ -91,7 +89,8 @@ export function CommentBox({ post, replyingTo, onStopReplying, onSend, inputRef 
           ref={inputRef}
           label={t('feed.comments.field')}
           hideLabel
-          placeholder={online ? prompt : t('feed.comments.offline')}
+          placeholder={t('feed.comments.field')}
+          hint={online ? voiceHint : t('feed.comments.offline')}
           readOnly={!online}
           multiline
           numberOfLines={text.length > 24 || text.includes('\n') ? 3 : 1}
