@@ -79,8 +79,7 @@ export function openingAt(
   const nightDay = Math.floor((minute - NIGHT_START) / MINUTES_A_DAY);
   const opening = (state: Opening['state'], closedTonight: boolean, changes = Infinity) => ({
     state,
-    changesAt:
-      changes === Infinity ? null : instantOfWallMinute(changes, venue.timeZone).toISOString(),
+    changesAt: changes === Infinity ? null : instantOfWallMinute(changes, venue.timeZone),
     closedTonight,
     night: dateOfDay(nightDay),
   });

@@ -9,21 +9,29 @@ const MINUTE_MS = 60_000;
 const QUARTER = 15;
 const QUARTERS_BACK = [0, 1, 2, 3];
 
-const MAX_REMEMBERED_OFFSETS = 20_000;
-const offsets = new Map<string, number>();
+const MAX_REMEMBERED = 2000;
 
-/** Remembered, because asking `Intl` costs more than the rest of a venue list. */
-function offsetAt(utcMinute: number, timeZone: string): number {
-  const quarter = Math.floor(utcMinute / QUARTER);
-  const key = `${timeZone} ${quarter}`;
-  let offset = offsets.get(key);
-  if (offset === undefined) {
-    if (offsets.size >= MAX_REMEMBERED_OFFSETS) offsets.clear();
-    offset = IANAZone.create(timeZone).offset(quarter * QUARTER * MINUTE_MS);
-    offsets.set(key, offset);
-  }
-  return offset;
+/** The venues of one list ask the same few questions, and `Intl` and `Date` answer slowly. */
+function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= MAX_REMEMBERED) known.clear();
+      known.set(key, (value = compute(key)));
+    }
+    return value;
+  };
 }
+
+const offsetsIn = remembered((timeZone: string) =>
+  remembered((quarter: number) => IANAZone.create(timeZone).offset(quarter * QUARTER * MINUTE_MS)),
+);
+
+const offsetAt = (utcMinute: number, timeZone: string) =>
+  offsetsIn(timeZone)(Math.floor(utcMinute / QUARTER));
+
+const isoOfMinute = remembered((minute: number) => new Date(minute * MINUTE_MS).toISOString());
 
 /** This minute, and each recent one after which clocks could have gone back, in UTC. */
 export function minutesToRead(instant: Date): number[] {
@@ -40,14 +48,13 @@ export const wallMinuteAt = (instant: Date, timeZone: string) =>
   Math.max(...minutesToRead(instant).map((minute) => minute + offsetAt(minute, timeZone)));
 
 /** When the zone's clocks first reach or jump past a wall minute. */
-export function instantOfWallMinute(wallMinute: number, timeZone: string): Date {
+export function instantOfWallMinute(wallMinute: number, timeZone: string): string {
   const offsetNear = (days: number) => offsetAt(wallMinute + days * MINUTES_A_DAY, timeZone);
   let minute = wallMinute - Math.max(offsetNear(-1), offsetNear(1));
   while (minute + offsetAt(minute, timeZone) < wallMinute) minute += 1;
-  return new Date(minute * MINUTE_MS);
+  return isoOfMinute(minute);
 }
 
 export const dayOfDate = (date: string) => Date.parse(date) / MINUTE_MS / MINUTES_A_DAY;
 
-export const dateOfDay = (day: number) =>
-  new Date(day * MINUTES_A_DAY * MINUTE_MS).toISOString().slice(0, 10);
+export const dateOfDay = (day: number) => isoOfMinute(day * MINUTES_A_DAY).slice(0, 10);

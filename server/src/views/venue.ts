@@ -44,7 +44,7 @@ const liveSpecial = ({ viewerId, now }: Asking) => sql`(
 export const venueColumns = (asking: Asking) => sql`
   v.id, v.owner_id as "ownerId", v.name, v.description, v.address, v.lat, v.lng,
   v.time_zone as "timeZone", v.hours, v.hour_exceptions as "hourExceptions",
-  v.temporarily_closed as "temporarilyClosed", v.mood_tags as "moodTags", v.photos,
+  v.temporarily_closed as "temporarilyClosed", to_json(v.mood_tags) as "moodTags", v.photos,
   v.price_level as "priceLevel", v.rating_count as "ratingCount", v.rating_sum as "ratingSum",
   v.follower_count as "followerCount", ${goingTonight(asking.now)} as "goingCount",
   ${liveSpecial(asking)} as special,
