@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
       }
     >
       <View style={styles.hero}>
-        <Image source={mark} alt="" style={styles.mark} />
+        <Image source={mark} accessibilityLabel="" style={styles.mark} />
         <Text variant="wordmark" role="heading" aria-label={t('common.appName')}>
           {t('auth.welcome.wordmark')}
         </Text>
