@@ -37,7 +37,7 @@ export function postColumns(viewerId: ViewerId, post = 'posts') {
     case when ${p}.announces_gallery then to_json(array(
       select ${storedMedia(sql`_g.media_id`)}::jsonb || jsonb_build_object('id', _g.id)
       ${announcedItems(viewerId, post)}
-      order by _g.taken_at limit ${GALLERY_PREVIEWS})) end as previews,
+      order by _g.taken_at, _g.seq limit ${GALLERY_PREVIEWS})) end as previews,
     coalesce((select true from likes _l
       where _l.user_id = ${viewerId} and _l.post_id = ${p}.id), false) as liked,
     ${managesPost(viewerId, post)} is true as "canManage",

@@ -1,4 +1,10 @@
-import { feedSections, type endpoints, type FeedPage, type Received } from '@nightlife/contract';
+import {
+  feedSections,
+  type endpoints,
+  type FeedPage,
+  type FeedSection,
+  type Received,
+} from '@nightlife/contract';
 import { lt } from 'drizzle-orm';
 import * as z from 'zod';
 import { before, DAY } from '../../core/clock';
@@ -10,8 +16,9 @@ import { areaOf } from '../../core/geo';
 import type { Happenings } from '../../core/happenings';
 import { postView } from '../../views/post';
 import { cellsOf } from './cells';
-import { postsQueryFor, specialsQueryFor, type FeedRow } from './feedQuery';
+import { sectionQuery, type FeedRow } from './feedQuery';
 import { LIST_START, placeOf, placeSchema } from './order';
+import { readerOf } from './reading';
 
 const cursorSchema = placeSchema.extend({
   section: z.enum(feedSections),
@@ -20,31 +27,42 @@ const cursorSchema = placeSchema.extend({
 
 type FeedQuery = Received<typeof endpoints.getFeed>['query'];
 
+function sectionsOf({ filter }: FeedQuery, reached: FeedSection | undefined): FeedSection[] {
+  if (filter === 'following' || filter === 'nearby') return [filter];
+  return reached === 'nearby' ? ['nearby'] : ['following', 'nearby'];
+}
+
 export async function readFeed(ctx: ViewerContext, query: FeedQuery): Promise<FeedPage> {
   const { filter, limit } = query;
   const area = areaOf(query);
   const cursor = decodeCursor(query.cursor, cursorSchema);
-  const followedFrom = cursor?.section === 'following' ? cursor : LIST_START;
-  const nearbyFrom = cursor?.section === 'nearby' ? cursor : LIST_START;
-  const readPage = filter === 'specials' ? specialsQueryFor(limit) : postsQueryFor(limit);
-  const rows = await readPage(ctx.db, {
-    viewerId: ctx.viewer.id,
-    now: ctx.now,
-    take: limit + 1,
-    followMark: cursor?.followMark ?? null,
-    readFollowed: filter !== 'nearby' && cursor?.section !== 'nearby',
-    followedAt: followedFrom.at,
-    followedSeq: followedFrom.seq,
-    cells: filter === 'following' ? [] : cellsOf(area),
-    nearbyAt: nearbyFrom.at,
-    nearbySeq: nearbyFrom.seq,
-    nearbyTakesFollowed: filter === 'nearby',
-  });
-  const { asOf, followMark } = onlyRow(rows);
-  const posts = rows.filter((row): row is FeedRow => row.id !== null);
+  const posts: FeedRow[] = [];
+  let followMark = cursor?.followMark ?? null;
+  let asOf = Infinity;
+  for (const section of sectionsOf(query, cursor?.section)) {
+    if (posts.length > limit) break;
+    const { at, seq } = cursor?.section === section ? cursor : LIST_START;
+    const rows = await sectionQuery(
+      section,
+      filter === 'specials',
+      limit,
+    )(ctx.db, {
+      ...readerOf(ctx),
+      at,
+      seq,
+      followMark,
+      take: limit + 1 - posts.length,
+      cells: section === 'nearby' ? cellsOf(area) : [],
+      takesFollowed: filter === 'nearby',
+    });
+    const marks = onlyRow(rows);
+    followMark = marks.followMark;
+    asOf = Math.min(asOf, marks.asOf);
+    posts.push(...rows.filter((row): row is FeedRow => row.id !== null));
+  }
   const page = cutPage(posts, limit, {
     positionOf: (row) => ({ ...placeOf(row), section: row.section, followMark }),
-    toItem: (row) => ({ ...postView(ctx.origin, row), section: row.section }),
+    toItem: (row) => Object.assign(postView(ctx.origin, row), { section: row.section }),
   });
   return { ...page, asOf };
 }

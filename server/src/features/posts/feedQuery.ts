@@ -1,23 +1,19 @@
 import { limits, type FeedSection } from '@nightlife/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { statement } from '../../core/database/statement';
-import { postVisible } from '../../rules/visibility/posts';
+import { hostPostVisible, postVisible } from '../../rules/visibility/posts';
 import { postColumns, type StoredPost } from '../../views/post';
-import { comesAfter, newestFirst, seqColumn } from './order';
+import { comesAfter, newestFirst, seqColumn, type Place } from './order';
 
-export interface FeedParams {
+interface SectionParams extends Place {
   viewerId: string;
   now: Date;
   take: number;
   /** The last follow change that this pass has seen; null on its first page. */
   followMark: number | null;
-  readFollowed: boolean;
-  followedAt: string;
-  followedSeq: number;
   cells: number[];
-  nearbyAt: string;
-  nearbySeq: number;
-  nearbyTakesFollowed: boolean;
+  /** Whether Nearby also holds the posts of followed venues and promoters. */
+  takesFollowed: boolean;
 }
 
 type Marks = { asOf: number; followMark: number };
@@ -52,54 +48,61 @@ const pickFromHeads: Picker = (key, sources, filter, size) => sql`
 const pickSpecials: Picker = (key, sources, filter, size) => sql`
   select p.* from ${sources} as sources (source) cross join lateral (
     select p.id, p.created_at, p.seq from posts p
-    where ${key} = source and p.is_promotion and p.promo_ends_at > ${sql.placeholder('now')}
+    where ${key} = source and p.is_promotion and p.promo_ends_at > (select ${sql.placeholder('now')}::timestamptz)
       and ${filter}
     offset 0) p
   ${newestFirst} limit ${size}`;
 
-/** `rows` is written into the SQL: with a limit it cannot see, PostgreSQL plans each call anew. */
-function feedStatement(pick: Picker, rows: number) {
-  const size = sql.raw(String(rows));
-  return statement<FeedParams, Row>((given) => {
-    const { viewerId, followMark } = given;
-    const visible = postVisible(viewerId, given.now, 'p');
-    const followedFilter = sql`${comesAfter(given.followedAt, given.followedSeq)} and ${visible}`;
-    const nearbyFilter = sql`${comesAfter(given.nearbyAt, given.nearbySeq)} and ${visible}
-      and (${given.nearbyTakesFollowed}::boolean or p.author_id not in (select id from followed))`;
-    const followedHosts = sql`(select id from followed where ${given.readFollowed}::boolean)`;
-    const cells = sql`unnest(${given.cells}::int[])`;
-    return sql`
+/**
+ * One section's page: ids first, then their details. Planning costs more than running, so the
+ * size is written into the SQL and parameters hide in `(select …)`: one plan then suits every call.
+ */
+function sectionStatement(section: FeedSection, pick: Picker, pageSize: number) {
+  const size = sql.raw(String(pageSize + 1));
+  return statement<SectionParams, Row>((given) => {
+    const { followMark } = given;
+    const viewerId = sql`(select ${given.viewerId}::uuid)`;
+    const now = sql`(select ${given.now}::timestamptz)`;
+    const unread = comesAfter(given.at, given.seq);
+    const followed = sql`(
       with undone as materialized (
         select distinct on (host_id) host_id, following from follow_changes
-        where user_id = ${viewerId} and seq > ${followMark}::bigint order by host_id, seq),
-      followed as materialized (
-        select target_id as id from follows
-        where user_id = ${viewerId} and target_id not in (select host_id from undone)
-        union all select host_id from undone where not following),
-      picked as materialized (
-        select 'following' as section, id
-        from (${pick(sql`p.author_id`, followedHosts, followedFilter, size)}) p
-        union all
-        select 'nearby', id from (${pick(sql`p.cell`, cells, nearbyFilter, size)}) p
-        limit ${given.take})
-      select marks.*, page.* from (
+        where user_id = ${viewerId} and seq > (select ${followMark}::bigint) order by host_id, seq)
+      select target_id from follows
+      where user_id = ${viewerId} and target_id not in (select host_id from undone)
+      union all select host_id from undone where not following)`;
+    const followedFilter = sql`${unread} and ${hostPostVisible(viewerId, now, 'p')}`;
+    const nearbyFilter = sql`${unread} and ${postVisible(viewerId, now, 'p')}
+      and ((select ${given.takesFollowed}::boolean) or p.author_id not in (table followed))`;
+    const picked =
+      section === 'following'
+        ? pick(sql`p.author_id`, sql`followed`, followedFilter, size)
+        : pick(sql`p.cell`, sql`unnest((select ${given.cells}::int[]))`, nearbyFilter, size);
+    return sql`
+      with followed as ${followed}
+      select marks.*, ${sql.raw(`'${section}'`)} as section, page.* from (
         select coalesce((select max(seq) from posts), 0)::float8 as "asOf",
           coalesce(${followMark}::bigint,
             (select max(seq) from follow_changes where user_id = ${viewerId}), 0
           )::float8 as "followMark") marks
       left join (
-        select picked.section, p.* from picked cross join lateral (
+        select p.* from (select id from (${picked}) p limit (select ${given.take}::int)) picked
+        cross join lateral (
           select ${seqColumn}, ${postColumns(viewerId, 'p')} from posts p
           where p.id = picked.id offset 0) p) page on true
-      order by page.section, page."createdAt" collate "C" desc, page.seq desc`;
+      order by page."createdAt" collate "C" desc, page.seq desc`;
   });
 }
 
-const inTwoSizes = (pick: Picker) => {
-  const usual = feedStatement(pick, limits.defaultPage + 1);
-  const largest = feedStatement(pick, limits.maxPage + 1);
-  return (limit: number) => (limit <= limits.defaultPage ? usual : largest);
-};
+// A statement for each section, since starting up a part that is never read is not free.
+const statements = new Map<string, ReturnType<typeof sectionStatement>>();
 
-export const postsQueryFor = inTwoSizes(pickFromHeads);
-export const specialsQueryFor = inTwoSizes(pickSpecials);
+export function sectionQuery(section: FeedSection, specialsOnly: boolean, limit: number) {
+  const pageSize = limit <= limits.defaultPage ? limits.defaultPage : limits.maxPage;
+  const name = `${section} ${specialsOnly} ${pageSize}`;
+  const query =
+    statements.get(name) ??
+    sectionStatement(section, specialsOnly ? pickSpecials : pickFromHeads, pageSize);
+  statements.set(name, query);
+  return query;
+}

@@ -16,7 +16,7 @@ export const placeOf = ({ createdAt, seq }: { createdAt: string; seq: number }):
 export const newestFirst = sql`order by p.created_at desc, p.seq desc`;
 
 export const comesAfter = (at: Placeholder, seq: Placeholder) =>
-  sql`(p.created_at, p.seq) < (${at}::timestamptz, ${seq}::bigint)`;
+  sql`(p.created_at, p.seq) < ((select ${at}::timestamptz), (select ${seq}::bigint))`;
 
 /** As a float because drivers give a bigint as a string. */
 export const seqColumn = sql`p.seq::float8 as seq`;

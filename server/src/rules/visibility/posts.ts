@@ -28,16 +28,23 @@ export const managesPost = (viewerId: ViewerId, post = 'posts') => {
 export const specialRunning = (now: Operand<Date>, post = 'posts') =>
   sql<boolean>`coalesce(${column(post, 'promo_ends_at')} > ${now}, true)`;
 
+const contentShows = (viewerId: ViewerId, post: string) => sql`
+  ${notReported(viewerId, column(post, 'id'))}
+  and (not ${column(post, 'announces_gallery')}
+    or ${perRow(sql`exists (select ${announcedItems(viewerId, post)})`)})`;
+
 /** As `postVisible`, but true of an ended Special, whose link must say that it has ended. */
 export const postReachable = (viewerId: ViewerId, post = 'posts') => sql<boolean>`(
-  ${notReported(viewerId, column(post, 'id'))}
+  ${contentShows(viewerId, post)}
   and (${column(post, 'author_type')} <> 'user'
-    or ${perRow(personVisible(viewerId, column(post, 'author_id')))})
-  and (not ${column(post, 'announces_gallery')}
-    or ${perRow(sql`exists (select ${announcedItems(viewerId, post)})`)}))`;
+    or ${perRow(personVisible(viewerId, column(post, 'author_id')))}))`;
 
 export const postVisible = (viewerId: ViewerId, now: Operand<Date>, post = 'posts') =>
   sql<boolean>`(${specialRunning(now, post)} and ${postReachable(viewerId, post)})`;
+
+/** The cheaper `postVisible`, where the author is known to be a venue or promoter. */
+export const hostPostVisible = (viewerId: ViewerId, now: Operand<Date>, post = 'posts') =>
+  sql<boolean>`(${specialRunning(now, post)} and ${contentShows(viewerId, post)})`;
 
 /** For a comment on a visible post. A block hides no comment from that post's author. */
 export function commentVisible(viewerId: ViewerId, comment = 'comments', post = 'posts') {
