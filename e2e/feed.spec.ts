@@ -9,7 +9,7 @@ import {
   like,
   seePost,
 } from '../server/test/builders/feed';
-import { makePhoto } from '../server/test/builders/media';
+import { makePhoto, uploadVideo } from '../server/test/builders/media';
 import { createVenue } from '../server/test/builders/venues';
 import { expect, expectAccessible, test } from './support';
 
@@ -218,4 +218,76 @@ test('a block hides two people from each other, and the feed reads offline after
   await expect(button(card(page, 'From Ann'), 'Like, 0 likes')).toBeDisabled();
   await expect(button(card(page, 'From Ann'), 'Comment, 0 comments')).toBeDisabled();
   await expect(card(page, 'From Ben')).toBeHidden();
+});
+
+test('an organiser posts a Special with photos in their chosen order, and bars a commenter', async ({
+  world,
+}) => {
+  const { place, ann, ben, owner } = await aTown(world);
+  const page = await world.open(owner, 'compose', { place });
+  await button(page, 'The Lantern').click();
+  await page.getByRole('switch', { name: /Special/ }).click();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Add photos or a video').click();
+  const photo = async (width) => ({
+    name: `${width}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await makePhoto({ width }),
+  });
+  await (await choosing).setFiles([await photo(60), await photo(70), await photo(80)]);
+  await button(page, 'Move file 3 earlier').click();
+  await button(page, 'Remove file 1').click();
+  await button(page, 'Post').click();
+  await expect(card(page, 'Special')).toContainText('left');
+  const [post] = await feedOf(ann, place);
+  expect(post).toMatchObject({
+    authorType: 'venue',
+    isPromotion: true,
+    media: [{ width: 80 }, { width: 70 }],
+  });
+
+  await addComment(ben, post);
+  await button(page, 'Comment, 0 comments').click();
+  await button(page, 'Options for the comment by Ben').click();
+  await button(page, 'Bar from commenting').click();
+  await button(page, 'Bar').click();
+  await expect(text(page, 'Ben can no longer comment')).toBeVisible();
+  await page.goto(`barred/${post.authorId}`);
+  await button(page, 'Allow Ben to comment').click();
+  await expect(text(page, 'Nobody is barred')).toBeVisible();
+});
+
+test('a launch asks for the feed once, plays one muted video, and offers Nearby once caught up', async ({
+  world,
+}) => {
+  const { place, ann, ben, owner, venue } = await aTown(world);
+  await ann.api.followVenue({ params: { id: venue.id } });
+  await createPost(owner, { ...asVenue(venue), text: 'Last week' });
+  await world.advanceClock(8 * 24 * 3_600_000);
+  const clip = await uploadVideo(owner, { width: 160, height: 90 });
+  for (const words of ['Clip one', 'Clip two'])
+    await createPost(owner, { ...asVenue(venue), text: words, mediaIds: [clip.id] });
+  await createPost(ben, { ...place, text: 'Round the corner' });
+  const page = await world.open(ann, '', { place });
+  await expect(card(page, 'Clip two').locator('video')).toHaveJSProperty('muted', true);
+  await expect(page.locator('video')).toHaveCount(1);
+
+  await expect
+    .poll(() => page.evaluate(() => localStorage['nightlife.cache']))
+    .toContain('Clip two');
+  const held = [];
+  await page.route(/\/feed\?/, (route) => held.push(route));
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await expect(card(page, 'Clip two')).toBeVisible();
+  await expect.poll(() => held.length).toBe(1);
+  await Promise.all([page.waitForRequest(/feed\/stream/), held[0].continue()]);
+  await expect(page.locator('video')).toHaveCount(0);
+  expect(held).toHaveLength(1);
+
+  await page.unroute(/\/feed\?/);
+  await page.getByRole('article').first().hover();
+  await page.mouse.wheel(0, 500);
+  await button(page, 'See Nearby').click();
+  await expect(page.getByRole('article').filter({ hasText: 'Round the corner' })).toBeInViewport();
 });
