@@ -51,7 +51,7 @@ test('acceptance check 9: a hidden photo is gone for this user only', async ({ w
   await guest.api.followVenue({ params: { id: venue.id } });
   const page = await world.open(guest, 'past-events');
   await expect(page.getByRole('heading', { name: 'March 2027' })).toBeVisible();
-  await expect(thumbOf(page, cover)).toBeVisible();
+  await expect(thumbOf(button(page, 'Afterglow'), cover)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'See photos').click();
 
@@ -211,8 +211,8 @@ test('offline, what was seen still shows, less what was hidden on another device
 
   await hide(guest, items[1]);
   await page.reload();
-  const drawn = () => thumbOf(page, items[2]).evaluate((image) => image.naturalWidth);
-  await expect(thumbOf(button(page, 'Photo 2 of 2'), items[2])).toBeVisible();
+  const lastThumb = thumbOf(button(page, 'Photo 2 of 2'), items[2]);
+  const drawn = () => lastThumb.evaluate((image) => image.naturalWidth);
   await expect.poll(drawn).toBeGreaterThan(0);
   await expect.poll(stored).not.toContain(items[1].id);
 

@@ -73,6 +73,7 @@ export default function GalleryUploadScreen({ route, navigation }: ScreenProps<'
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
+            {opening()}
             {canUpload && !jobs.length && (
               <TextField
                 label={t('gallery.edit.creditLabel')}
@@ -83,7 +84,6 @@ export default function GalleryUploadScreen({ route, navigation }: ScreenProps<'
                 onChangeText={(text) => dispatch(uploadActions.creditSet(text))}
               />
             )}
-            {opening()}
           </View>
         }
       />

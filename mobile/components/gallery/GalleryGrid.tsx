@@ -56,10 +56,11 @@ export function GalleryGrid(props: Props) {
   const jumps = hours.length > 1 && total >= FEWEST_TO_JUMP;
 
   const follow: ScrollHandler = (event) => {
-    onScroll(event);
-    if (!list.current) return;
-    const { getFirstItemOffset, getLayout } = list.current;
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
+    // On the web, a screen that another covers has no size and reports a scroll to nowhere.
+    if (!list.current || !layoutMeasurement.height) return;
+    onScroll(event);
+    const { getFirstItemOffset, getLayout } = list.current;
     const underBar = contentOffset.y + barHeight + spacing.gutter - getFirstItemOffset();
     const row =
       rows[lastIndexWhere(rows.length, (index) => (getLayout(index)?.y ?? 0) <= underBar)];

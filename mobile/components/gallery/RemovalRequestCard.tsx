@@ -5,7 +5,8 @@ import { Badge, Button, Card, InsetPanel, Picture, Text, Touchable } from '@/com
 import { radii, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/data';
 import { useAnswerRequest, type Answer } from '@/hooks/gallery/useRemovalRequests';
-import { formatSpan } from '@/services/format';
+
+const HOUR_MS = 3_600_000;
 
 interface Props {
   request: RemovalRequest;
@@ -15,7 +16,7 @@ interface Props {
 export function RemovalRequestCard({ request, onView }: Props) {
   const { t } = useTranslation();
   const { item, eventTitle, requestCount, notes, answerBy } = request;
-  const timeLeft = Date.parse(answerBy) - useNow().getTime();
+  const hoursLeft = Math.ceil((Date.parse(answerBy) - useNow().getTime()) / HOUR_MS);
   const { answer, answering } = useAnswerRequest(item);
   const choice = (name: Answer) => ({
     grow: true,
@@ -32,10 +33,10 @@ export function RemovalRequestCard({ request, onView }: Props) {
         <Text color="muted">{eventTitle}</Text>
         <Badge
           icon="time-outline"
-          tone={timeLeft > 0 ? 'warning' : 'danger'}
+          tone={hoursLeft > 0 ? 'warning' : 'danger'}
           label={
-            timeLeft > 0
-              ? t('gallery.removal.due', { time: formatSpan(timeLeft) })
+            hoursLeft > 0
+              ? t('gallery.removal.due', { count: hoursLeft })
               : t('gallery.removal.overdue')
           }
         />

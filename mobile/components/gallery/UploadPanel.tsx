@@ -33,15 +33,14 @@ export function UploadPanel({ tally, jobs, onSeeGallery }: Props) {
   return (
     <View style={styles.panel}>
       <UploadStatus tally={tally} />
+      {jobs.some((job) => job.failure?.transient) && (
+        <Button
+          icon="refresh"
+          label={t('gallery.upload.retryAll')}
+          onPress={() => dispatch(uploadActions.retried({ unattended: false }))}
+        />
+      )}
       <View style={styles.controls}>
-        {jobs.some((job) => job.failure?.transient) && (
-          <Button
-            grow
-            icon="refresh"
-            label={t('gallery.upload.retryAll')}
-            onPress={() => dispatch(uploadActions.retried({ unattended: false }))}
-          />
-        )}
         {tally.waiting > 0 ? (
           <Button
             grow
@@ -72,6 +71,6 @@ export function UploadPanel({ tally, jobs, onSeeGallery }: Props) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.lg },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  panel: { gap: spacing.md },
+  controls: { flexDirection: 'row', gap: spacing.sm },
 });
