@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import Svg, { Circle, Defs, G, Path, RadialGradient, Stop, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop, Text } from 'react-native-svg';
 import { fontFamily } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
 import { distanceUnitKm, formatDistance } from '@/services/distanceFormat';
@@ -7,6 +7,7 @@ import { clamp, project, roundStep, type Offset, type Size } from '@/utils/mapCa
 import type { CanvasProps } from './mapTypes';
 
 const MIN_RING_GAP = 64;
+const LABEL_MARGIN = 22;
 const LIGHT_KM = 0.45;
 const MAX_LIGHTS = 80;
 
@@ -39,6 +40,13 @@ export function MapGround({ camera, size, origin, lights = [] }: CanvasProps) {
   const alongLongSide = size.width > size.height ? 0 : -Math.PI / 2;
   const bearing =
     away > size.width / 2 ? Math.atan2(-originOffset.y, -originOffset.x) : alongLongSide;
+  const labels = rings
+    .map((ring) => ({
+      ring,
+      x: centre.x + ring * ringGap * Math.cos(bearing),
+      y: centre.y + ring * ringGap * Math.sin(bearing),
+    }))
+    .filter(({ x, y }) => Math.min(x, y, size.width - x) > LABEL_MARGIN);
 
   const lightRadius = clamp(LIGHT_KM / camera.kmPerPoint, 44, 130);
   const lit = lights
@@ -61,26 +69,28 @@ export function MapGround({ camera, size, origin, lights = [] }: CanvasProps) {
         <Circle key={index} cx={x} cy={y} r={lightRadius} fill={`url(#${glowId})`} />
       ))}
       {rings.map((ring) => (
-        <G key={ring}>
-          <Circle
-            cx={centre.x}
-            cy={centre.y}
-            r={ring * ringGap}
-            fill="none"
-            stroke={colors.accent}
-            strokeOpacity={0.25}
-          />
-          <Text
-            x={centre.x + ring * ringGap * Math.cos(bearing)}
-            y={centre.y + ring * ringGap * Math.sin(bearing) - 5}
-            textAnchor="middle"
-            fontFamily={fontFamily('semibold')}
-            fontSize={11}
-            fill={colors.accent}
-          >
-            {formatDistance(ring * ringKm)}
-          </Text>
-        </G>
+        <Circle
+          key={ring}
+          cx={centre.x}
+          cy={centre.y}
+          r={ring * ringGap}
+          fill="none"
+          stroke={colors.accent}
+          strokeOpacity={0.25}
+        />
+      ))}
+      {labels.map(({ ring, x, y }) => (
+        <Text
+          key={ring}
+          x={x}
+          y={y - 5}
+          textAnchor="middle"
+          fontFamily={fontFamily('semibold')}
+          fontSize={11}
+          fill={colors.accent}
+        >
+          {formatDistance(ring * ringKm)}
+        </Text>
       ))}
       {!!origin.radiusKm && Math.abs(origin.radiusKm / camera.kmPerPoint - away) < inView && (
         <Circle

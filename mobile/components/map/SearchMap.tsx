@@ -13,6 +13,7 @@ import {
   cameraAt,
   clamp,
   CLOSEST_KM_PER_POINT,
+  moveCamera,
   project,
   zoomOf,
   type Camera,
@@ -38,6 +39,8 @@ interface Props {
 const PINS_IN_FIRST_VIEW = 8;
 const NEIGHBOURHOOD_KM = 0.5;
 const MARGIN = 44;
+/** The chosen venue's card, and the half of its pin that must stay clear of it. */
+const CARD_ROOM = 140;
 
 export function SearchMap(props: Props) {
   return <MapFrame style={styles.frame}>{(size) => <SizedMap {...props} size={size} />}</MapFrame>;
@@ -86,15 +89,22 @@ function SizedMap({ area, pins, selectedId, onSelect, children, size }: Props & 
     if (problem) showToast(t(`venues.place.problem.${problem}`));
   }
 
+  function choose(pin: VenuePin) {
+    const { x, y } = project(camera, pin);
+    const lowest = size.height / 2 - clearance - CARD_ROOM;
+    if (y > lowest) moveTo(moveCamera(camera, 1, { x, y }, { x, y: lowest }));
+    onSelect(pin.id);
+  }
+
   function openCluster(group: PinGroup) {
     const kmPerPoint = camera.kmPerPoint / 2 ** (group.partsAtZoom + 0.25 - zoomOf(camera));
     if (kmPerPoint >= CLOSEST_KM_PER_POINT) return moveTo(cameraAt(group, kmPerPoint));
     // Venues in one building never come apart.
     showActions(
-      group.pins.map(({ id, name }) => ({
-        label: name,
+      group.pins.map((pin) => ({
+        label: pin.name,
         icon: 'location-outline',
-        onPress: () => onSelect(id),
+        onPress: () => choose(pin),
       })),
     );
   }
@@ -113,7 +123,7 @@ function SizedMap({ area, pins, selectedId, onSelect, children, size }: Props & 
     const selected = pin.id === selectedId;
     const label = pin.openNow ? t('venues.map.openPin', { name: pin.name }) : pin.name;
     const view = <VenueMarker {...pin} selected={selected} />;
-    return { key, lat, lng, label, view, selected, onPress: () => onSelect(pin.id) };
+    return { key, lat, lng, label, view, selected, onPress: () => choose(pin) };
   }
 
   const nearView = groups.filter((group) => {
