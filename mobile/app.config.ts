@@ -1,23 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const {
-  APP_ID = 'com.example.nightlife',
-  BUILD_NUMBER = '1',
-  EXPO_PUBLIC_API_URL = '',
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-  LINK_DOMAINS,
-  SENTRY_ORG,
-  SENTRY_PROJECT,
-} = process.env;
+const APP_ID = process.env.APP_ID || 'com.example.nightlife';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+const mapKeys = {
+  ios: process.env.GOOGLE_MAPS_IOS_KEY,
+  android: process.env.GOOGLE_MAPS_ANDROID_KEY,
+};
+const sentry = {
+  organization: process.env.SENTRY_ORG,
+  project: process.env.SENTRY_PROJECT,
+  url: process.env.SENTRY_URL,
+};
 
-if (EXPO_PUBLIC_API_URL && !/^https?:\/\/[^/\s]+\/?$/.test(EXPO_PUBLIC_API_URL)) {
+if (API_URL && !/^https?:\/\/[^/\s]+\/?$/.test(API_URL)) {
   throw new Error('EXPO_PUBLIC_API_URL must be an address such as https://nightlife.example.com');
 }
 
 /** Shared links point at the server, so its domain is the one to claim unless others are named. */
-const linkDomains = (LINK_DOMAINS ?? /^https:\/\/([^/:]+)/.exec(EXPO_PUBLIC_API_URL)?.[1] ?? '')
+const linkDomains = (process.env.LINK_DOMAINS ?? /^https:\/\/([^/:]+)/.exec(API_URL)?.[1] ?? '')
   .split(/[\s,]+/)
   .filter(Boolean);
 
@@ -88,13 +90,13 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
   ],
   [
     'react-native-maps',
-    { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    { androidGoogleMapsApiKey: mapKeys.android, iosGoogleMapsApiKey: mapKeys.ios },
   ],
   [
     'expo-build-properties',
     {
       android: {
-        usesCleartextTraffic: EXPO_PUBLIC_API_URL.startsWith('http:'),
+        usesCleartextTraffic: API_URL.startsWith('http:'),
         manifestQueries: {
           intent: rideSchemes.map((scheme) => ({ action: 'VIEW', data: { scheme } })),
         },
@@ -104,12 +106,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
 ];
 
 // It uploads source maps while building, and fails a build that has no Sentry project.
-if (SENTRY_ORG && SENTRY_PROJECT) {
-  plugins.push([
-    '@sentry/react-native/expo',
-    { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: process.env.SENTRY_URL },
-  ]);
-}
+if (sentry.organization && sentry.project) plugins.push(['@sentry/react-native/expo', sentry]);
 
 const config: ExpoConfig = {
   name: 'Nightlife',
@@ -147,7 +144,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', bundler: 'metro' },
   experiments: { baseUrl: '/app', reactCompiler: true },
-  extra: { googleMaps: { ios: !!GOOGLE_MAPS_IOS_KEY, android: !!GOOGLE_MAPS_ANDROID_KEY } },
+  extra: { googleMaps: { ios: !!mapKeys.ios, android: !!mapKeys.android } },
   plugins,
 };
 

@@ -5,13 +5,14 @@ import { lazy, Suspense, useEffect, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { OverlayHost } from '@/components/ui';
+import { ErrorBoundary, OverlayHost } from '@/components/ui';
 import { shadows, sizes, themes } from '@/constants/theme';
 import { useHealth } from '@/hooks/session';
 import { ThemeContext, themedStyles } from '@/hooks/theme';
 import { queryClient } from '@/services/cache';
 import { reportCrash } from '@/services/crashReports';
 import { store, useAppSelector } from '@/store';
+import { CrashNotice } from './CrashNotice';
 import { launch } from './launch';
 import { SignedInApp } from './navigation/SignedInApp';
 
@@ -43,7 +44,9 @@ function Root() {
   return (
     <View style={styles.window}>
       <View role="main" style={styles.column}>
-        <Suspense>{signedIn ? <SignedInApp /> : <SignedOutApp />}</Suspense>
+        <ErrorBoundary fallback={(redraw) => <CrashNotice redraw={redraw} />}>
+          <Suspense>{signedIn ? <SignedInApp /> : <SignedOutApp />}</Suspense>
+        </ErrorBoundary>
         <OverlayHost />
       </View>
     </View>

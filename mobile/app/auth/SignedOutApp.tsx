@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy } from 'react';
-import { DarkScope } from '@/components/ui';
+import { DarkScope, OverlayHost } from '@/components/ui';
 import { Container } from '../navigation/Container';
 import { ScreenBoundary } from '../navigation/ScreenBoundary';
 import type { AuthParams } from './params';
@@ -29,6 +29,7 @@ export default function SignedOutApp() {
           <Stack.Screen name="Terms" component={TermsScreen} />
         </Stack.Navigator>
       </Container>
+      <OverlayHost />
     </DarkScope>
   );
 }

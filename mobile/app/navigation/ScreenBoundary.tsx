@@ -1,11 +1,6 @@
 import { Suspense, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { EmptyState, ErrorBoundary, Screen } from '@/components/ui';
-
-/** In a browser the cause may be a script that failed to load, which only a reload fetches again. */
-const retryAfterCrash = (redraw: () => void) =>
-  Platform.OS === 'web' ? window.location.reload() : redraw();
+import { ErrorBoundary, Screen } from '@/components/ui';
+import { CrashNotice } from '../CrashNotice';
 
 interface Props {
   isTab?: boolean;
@@ -14,18 +9,12 @@ interface Props {
 
 /** Keeps a screen that is loading, or has crashed, from taking the rest of the app with it. */
 export function ScreenBoundary({ isTab, children }: Props) {
-  const { t } = useTranslation();
   const frame = isTab ? ({ background: 'home' } as const) : { title: '' };
   return (
     <ErrorBoundary
-      fallback={(retry) => (
+      fallback={(redraw) => (
         <Screen {...frame} scroll>
-          <EmptyState
-            icon="construct-outline"
-            title={t('common.crash.title')}
-            body={t('common.crash.body')}
-            action={{ label: t('common.retry'), onPress: () => retryAfterCrash(retry) }}
-          />
+          <CrashNotice redraw={redraw} />
         </Screen>
       )}
     >

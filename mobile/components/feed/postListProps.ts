@@ -1,5 +1,4 @@
 import type { ViewToken } from '@shopify/flash-list';
-import { ListCell } from '@/components/ui/layout/ListCell';
 import { spacing } from '@/constants/theme';
 import { videoInView } from '@/hooks/feed/signals';
 import { isPost, type FeedRow } from '@/utils/feedRows';
@@ -9,7 +8,6 @@ const hasVideo = (row: FeedRow) => isPost(row) && row.media[0]?.kind === 'video'
 /** What every list of posts gives its PagedList. */
 export const postListProps = {
   gap: spacing.section,
-  CellRendererComponent: ListCell,
   skeleton: 'card' as const,
   // A card is recycled into one of its own build, so that only its words and pictures change.
   getItemType(row: FeedRow) {

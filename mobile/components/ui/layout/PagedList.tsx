@@ -19,6 +19,7 @@ import { Button } from '../controls/Button';
 import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
 import { Pending } from '../states/Pending';
 import type { SkeletonProps } from '../states/Skeleton';
+import { ListCell } from './ListCell';
 
 type Paging = Omit<PagedQuery<unknown>, 'items'>;
 
@@ -80,6 +81,7 @@ export function PagedList<Item>(props: Props<Item>) {
       ref={ref}
       data={props.data === undefined ? props.query.items : data}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       renderItem={(info) => <View style={row}>{renderItem(info)}</View>}
       ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={
