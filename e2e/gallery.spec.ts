@@ -1,51 +1,20 @@
 import { readFile } from 'node:fs/promises';
-import { addPhoto, addVideo, hide, itemsOf } from '../server/test/builders/galleries';
+import { addVideo, hide, itemsOf } from '../server/test/builders/galleries';
 import { makePhoto } from '../server/test/builders/media';
-import { setGalleryScene } from '../server/test/galleryScene';
 import { expect, expectAccessible, test } from './support';
+import {
+  button,
+  galleryOf,
+  openTile,
+  pictureOf,
+  SOON,
+  thumbOf,
+  touch,
+  untilRecognised,
+  viewerOf,
+} from './support/gallery';
 
-/** Last night's gallery, shot ten to the hour from 20:00 venue time. */
-async function galleryOf(world, count, size = {}) {
-  const scene = await setGalleryScene(world);
-  const event = await scene.pastEvent();
-  const items = [];
-  for (let index = 0; index < count; index++) {
-    const takenAt = new Date(Date.UTC(2027, 2, 4, 20, index * 6)).toISOString().slice(0, 19);
-    items.push(await addPhoto(scene.photographer, event, { takenAt, ...size }));
-  }
-  return { ...scene, event, items };
-}
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const viewerOf = (page) => page.getByRole('dialog', { name: 'Viewer' });
-const pictureOf = (scope, url) => scope.locator(`img[src="${url}"]`);
-const thumbOf = (page, item) => pictureOf(page, item.thumbUrl);
-
-async function openTile(page, name) {
-  await button(page, name).click();
-  await expect(button(viewerOf(page), 'Save')).toBeVisible();
-  return viewerOf(page);
-}
-
-/** Moves fingers in small steps: `fingersAt` gives their places, from 0 to 1 of the way. */
-async function touch(page, fingersAt) {
-  const browser = await page.context().newCDPSession(page);
-  const send = (type, fingers) =>
-    browser.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: fingers.map(([x, y], id) => ({ x, y, id })),
-    });
-  await send('touchStart', fingersAt(0));
-  for (let step = 1; step <= 30; step++) await send('touchMove', fingersAt((step / 30) ** 2));
-  await send('touchEnd', []);
-}
-
-/** Gestures are told apart by their timing, which a busy machine can spoil, so one may repeat. */
-const untilRecognised = (gesture, check) =>
-  expect(() => gesture().then(check)).toPass({ timeout: 45_000 });
-const SOON = { timeout: 3000 };
-
-test('acceptance check 9: a hidden photo is gone for this user only', async ({ world }) => {
+test('Acceptance check 9: a hidden photo is gone for this user only', async ({ world }) => {
   const { guest, manager, venue, event, items } = await galleryOf(world, 3);
   const [cover, second] = items;
   await guest.api.followVenue({ params: { id: venue.id } });

@@ -12,6 +12,8 @@ export const FILES_PER_LOOKUP = 500;
 /** Its `id` is the item's own, not that of the upload behind it. */
 export const galleryItemSchema = mediaSchema.extend({
   eventId: idField,
+  /** Null, like the credit, when the viewer may not see that person. */
+  uploaderId: idField.nullable(),
   takenAt: instantSchema,
   createdAt: instantSchema,
   credit: z.string().nullable(),

@@ -81,7 +81,10 @@ test('a block takes the name off the photos, which belong to the event', async (
   await addPhoto(photographer, event);
   const blocker = await signUp(server);
   await blocker.api.blockUser({ params: { id: photographer.id } });
-  expect(await itemsOf(blocker, event)).toMatchObject([{ credit: null }]);
+  expect(await itemsOf(blocker, event)).toMatchObject([{ credit: null, uploaderId: null }]);
+  expect(await itemsOf(guest, event)).toMatchObject([
+    { credit: 'Pia Lens', uploaderId: photographer.id },
+  ]);
 });
 
 describe('removal requests', () => {

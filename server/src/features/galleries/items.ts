@@ -44,6 +44,7 @@ export const itemView = (origin: string, row: ItemRow, canEdit: boolean): Galler
   ...mediaView(origin, row.media),
   id: row.id,
   eventId: row.eventId,
+  uploaderId: row.credit === null ? null : row.uploaderId,
   takenAt: row.takenAt,
   createdAt: row.createdAt,
   credit: row.credit,
