@@ -5,7 +5,8 @@ import { themedStyles } from '@/hooks/theme';
 import { Touchable } from '../controls/Touchable';
 import { Tag } from './Badge';
 import { Gradient } from './Gradient';
-import { Picture, type PictureSource } from './Picture';
+import { Picture } from './Picture';
+import type { PictureSource } from './pictureProps';
 import { Text } from './Text';
 
 interface Props {

@@ -1,34 +1,25 @@
-import type { Media } from '@nightlife/contract';
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import { themedStyles, useReducedMotion } from '@/hooks/theme';
+import { addressOf, thumbhashOf, type PictureProps } from './pictureProps';
 
-/** An uploaded photo or poster, or the address of any other picture. */
-export type PictureSource = Pick<Media, 'thumbUrl' | 'displayUrl' | 'thumbhash'> | string;
-
-interface Props extends Omit<ImageProps, 'source'> {
-  source: PictureSource;
-  /** Lists take `thumb`; `display` is for a picture that fills the screen. */
-  size?: 'thumb' | 'display';
-}
-
-export function Picture({ source, size = 'thumb', alt = '', style, ...props }: Props) {
+export function Picture(props: PictureProps) {
+  const { source: _source, size: _size, alt = '', contentFit = 'cover', style, ...image } = props;
   const styles = useStyles();
   const reducedMotion = useReducedMotion();
-  const uri = typeof source === 'string' ? source : source[`${size}Url`];
-  const thumbhash = typeof source === 'string' ? undefined : source.thumbhash;
+  const uri = addressOf(props);
+  const thumbhash = thumbhashOf(props);
   return (
     <Image
       source={{ uri }}
       recyclingKey={uri}
       placeholder={thumbhash ? { thumbhash } : undefined}
-      placeholderContentFit={props.contentFit ?? 'cover'}
-      contentFit="cover"
+      placeholderContentFit={contentFit}
+      contentFit={contentFit}
       cachePolicy="memory-disk"
       transition={reducedMotion ? 0 : 150}
-      alt={alt}
       accessibilityLabel={alt}
       accessible={alt !== ''}
-      {...props}
+      {...image}
       style={[styles.picture, style]}
     />
   );

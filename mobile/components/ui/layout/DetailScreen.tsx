@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { BottomCoverContext, themedStyles, useEasedValue } from '@/hooks/theme';
-import type { PictureSource } from '../basics/Picture';
+import type { PictureSource } from '../basics/pictureProps';
 import { IconButton, type IconButtonProps } from '../controls/IconButton';
 import { OfflineBanner } from '../states/OfflineBanner';
 import { BottomBar } from './BottomBar';

@@ -5,7 +5,8 @@ import { radii, spacing } from '@/constants/theme';
 import { useColumnWidth } from '@/hooks/theme';
 import { Tag } from '../basics/Badge';
 import { Gradient } from '../basics/Gradient';
-import { Picture, type PictureSource } from '../basics/Picture';
+import { Picture } from '../basics/Picture';
+import type { PictureSource } from '../basics/pictureProps';
 import { Touchable } from '../controls/Touchable';
 
 interface Props {
