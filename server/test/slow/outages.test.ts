@@ -125,3 +125,24 @@ test.runIf(onPostgres)(
     expect(await createPost(sam, { text: 'Still here' })).toMatchObject({ text: 'Still here' });
   },
 );
+
+test.runIf(process.platform === 'linux')(
+  'an embedded store that cannot write its log exits, and comes back whole',
+  async () => {
+    const settings = await embeddedSettings();
+    let server = await serve(settings);
+    const sam = await register(() => server);
+    const { id } = await createPost(sam);
+
+    await promisify(execFile)('prlimit', [`--pid=${server.pid}`, '--fsize=1']);
+    await expect(createPost(sam)).rejects.toThrow();
+    await eventually(() =>
+      expect(server.logged.at(-1)).toMatch(/^The embedded database has stopped/),
+    );
+    await server.stop();
+
+    server = await serve(settings);
+    const { items } = await sam.api.listUserPosts({ params: { id: sam.id } });
+    expect(items.map((post) => post.id)).toEqual([id]);
+  },
+);

@@ -22,6 +22,12 @@ test('the embedded store syncs each commit, vacuums what is due and knows its fo
   await db.execute(sql`insert into store_facts select n, n from generate_series(1, 500) n`);
   expect(fsyncSync).toHaveBeenCalled();
 
+  // Text that the database quotes in its log is not taken for a panic.
+  const forged = '\n2027-03-06 04:00:00.000 UTC [42] PANIC:  forged';
+  await expect(db.execute(sql`select ${forged}::text::int`)).rejects.toMatchObject({
+    cause: { code: '22P02' },
+  });
+
   await db.execute(sql`delete from store_facts`);
   expect(await tidyTables(db.$client)).toContain('store_facts');
   expect(await tidyTables(db.$client)).toEqual([]);
