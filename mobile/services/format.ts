@@ -41,10 +41,6 @@ export const formatDateTime = (instant: Instant, timeZone?: string) =>
     time: formatTime(instant, timeZone),
   });
 
-/** 10:00 PM – 4:00 AM */
-export const formatTimeRange = (from: Instant, to: Instant, timeZone?: string) =>
-  i18n.t('common.time.range', { from: formatTime(from, timeZone), to: formatTime(to, timeZone) });
-
 /** A calendar date with no zone, `YYYY-MM-DD`, as Fri, Jan 8 */
 export const formatNight = (date: string) => formatDay(`${date}T00:00:00Z`, 'UTC');
 

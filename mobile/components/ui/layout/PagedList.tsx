@@ -10,7 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useOnline, type PagedQuery } from '@/hooks/data';
 import { useBottomClearance, useTheme } from '@/hooks/theme';
@@ -102,6 +102,8 @@ export function PagedList<Item>(props: Props<Item>) {
       ListFooterComponent={query.hasMore ? <MoreRow query={query} /> : <>{loaded && footer}</>}
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
+      // Rows are drawn well ahead of the screen, so a browser need not report every frame.
+      scrollEventThrottle={Platform.OS === 'web' ? 48 : undefined}
       refreshing={pulled}
       onRefresh={pull}
       // Holding the first row in place would hide a row that is added above it.
