@@ -23,8 +23,6 @@ const scene = await buildScene(world);
 // Every write goes first, so that every table that can have rows has some.
 const reads = [];
 for (const [name, sample] of Object.entries(sampleRequests(scene))) {
-  // Pins that share a spot come in no stated order.
-  if (name === 'listVenuePins') continue;
   const { method, produces, access } = endpoints[name];
   const [account, request] = await sample();
   if (method !== 'GET') await (account?.api ?? world.connect())[name](request);
