@@ -65,7 +65,7 @@ const darkColors: Colors = {
   body: '#DCDCE1',
   muted: '#ADADB6',
   accent: '#C9B8F2',
-  accentSoft: '#382E50',
+  accentSoft: '#4A3B69',
   danger: '#FF9088',
   dangerSoft: '#43211F',
   success: '#6FDC8F',

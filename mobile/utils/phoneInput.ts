@@ -33,3 +33,7 @@ export const flagOf = (country: string) =>
   String.fromCodePoint(
     ...Array.from(country, (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET),
   );
+
+/** For running text, where a number that breaks across lines reads wrongly. */
+export const formatMobileUnbroken = (mobile: string) =>
+  formatMobile(mobile).replace(/ /g, '\u00a0');

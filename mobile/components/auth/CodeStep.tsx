@@ -7,7 +7,7 @@ import { useResendCode } from '@/hooks/auth/useAuth';
 import { useHealth } from '@/hooks/session';
 import { hasCode } from '@/services/api';
 import { errorMessage } from '@/services/errorMessages';
-import { formatMobile } from '@/utils/phoneInput';
+import { formatMobileUnbroken } from '@/utils/phoneInput';
 import { AuthScreen } from './AuthScreen';
 
 interface Props {
@@ -57,8 +57,7 @@ export function CodeStep({
     <AuthScreen
       title={t('auth.verify.title')}
       intro={t('auth.verify.intro', {
-        // A number reads wrongly when it breaks across lines.
-        mobile: formatMobile(mobile).replace(/ /g, '\u00a0'),
+        mobile: formatMobileUnbroken(mobile),
         minutes: limits.codeMinutes,
       })}
       error={sendProblem}

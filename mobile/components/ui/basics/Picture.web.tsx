@@ -7,6 +7,7 @@ function averageColor(thumbhash: string): string {
   const { r, g, b } = thumbHashToAverageRGBA(
     Uint8Array.from(atob(thumbhash), (byte) => byte.charCodeAt(0)),
   );
+  // eslint-disable-next-line no-restricted-syntax -- The colour is the picture's, not the theme's.
   return `rgb(${[r, g, b].map((share) => Math.round(share * 255)).join(', ')})`;
 }
 
