@@ -14,5 +14,5 @@ export const localPorts = (
   ...localMessaging(record),
   storage: diskStorage(filesDir),
   places: localPlaces(db),
-  payments: localPayments(db),
+  payments: localPayments(),
 });

@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { OperatorError } from '../core/operatorError';
 import type { Mode } from '../core/settings';
+import { prepareDemo } from '../demo';
 import { announcement } from './announce';
 import { readEnvironment, requireSmsUnlessPrivate } from './environment';
 import { dataDirOf, openInstallation } from './installation';
@@ -39,6 +40,7 @@ export async function runServer(mode: Mode, { lan = false } = {}): Promise<void>
     const dependencies = await openInstallation(mode, environment, dataDir);
     undo.push(() => dependencies.store.close());
     const { settings } = dependencies;
+    if (mode === 'demo') settings.demo = await prepareDemo(dependencies, console.error);
 
     const runtime = await buildApp(dependencies);
     undo.push(prepareToDrain(runtime.app));

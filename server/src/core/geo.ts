@@ -1,9 +1,5 @@
 import type { Area, Position } from '@nightlife/contract';
-import { sql } from 'drizzle-orm';
-import type { Operand } from './database/statement';
 import { invalidField } from './refusal';
-
-type SqlPosition = Record<keyof Position, Operand<number>>;
 
 /** The area of a query that has `areaFields`, or null if it names no position. */
 export function areaOf({ lat, lng, radiusKm }: Partial<Position> & { radiusKm: number }) {
@@ -11,7 +7,3 @@ export function areaOf({ lat, lng, radiusKm }: Partial<Position> & { radiusKm: n
   if (lat === undefined && lng === undefined) return null;
   throw invalidField(lat === undefined ? 'lat' : 'lng', 'required', 'Give both lat and lng.');
 }
-
-/** A point in three dimensions, which has no seam at the date line or the poles. */
-export const earthPoint = ({ lat, lng }: SqlPosition) =>
-  sql`ll_to_earth(${lat}::float8, ${lng}::float8)`;

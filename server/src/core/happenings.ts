@@ -1,3 +1,5 @@
+import type { TicketTypeOffer } from '@nightlife/contract';
+
 /**
  * What one feature tells the others. Reactions run in the transaction that emits, so a write that
  * spans features is atomic while each feature still writes only its own tables.
@@ -17,11 +19,14 @@ export interface Happenings {
   followChanged: { userId: string; hostId: string; following: boolean };
   followersChanged: { promoterId: string; by: number };
   venueMoved: { venueId: string };
+  teamInvited: { invitationId: string };
 
   eventPublished: { eventId: string };
   /** A published event's time or venue changed. */
   eventChanged: { eventId: string };
   eventCancelled: { eventId: string };
+  /** An organiser saved an event's ticket types. Ticketing keeps them, and may refuse. */
+  ticketTypesOffered: { eventId: string; ticketTypes: TicketTypeOffer[] };
 
   /** An event's gallery got its first item. */
   galleryOpened: { eventId: string };

@@ -1,7 +1,7 @@
 import type { PaymentGateway } from '../../core/ports/payments';
 
 /** Every payment succeeds and no money moves. */
-export const localPayments = (_db?: unknown): PaymentGateway => ({
+export const localPayments = (): PaymentGateway => ({
   simulated: true,
   confirm: ({ orderId }) => Promise.resolve(`local_${orderId}`),
   refund: () => Promise.resolve(),

@@ -1,16 +1,10 @@
-import { endpoints, type TicketTypeOffer } from '@nightlife/contract';
+import { endpoints } from '@nightlife/contract';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/http/route';
 import { readEvent } from '../../views/event';
 import { cancelEvent, createEvent, updateEvent } from './editing';
 import { listEvents, listManagedEvents, listSavedEvents } from './lists';
 import { rsvp, saveEvent, shiftRsvpCounts, unsaveEvent, withdrawRsvp } from './marks';
-
-declare module '../../core/happenings' {
-  interface Happenings {
-    ticketTypesOffered: { eventId: string; ticketTypes: TicketTypeOffer[] };
-  }
-}
 
 export const eventsFeature: Feature = {
   routes: [

@@ -14,12 +14,6 @@ import { managesHost, ownsHost, requireManager } from '../../rules/permissions';
 import { notBlocked } from '../../rules/visibility/people';
 import { hostView, storedHost, wholeList } from './hosts';
 
-declare module '../../core/happenings' {
-  interface Happenings {
-    teamInvited: { invitationId: string };
-  }
-}
-
 type Invitation = typeof teamInvitations.$inferSelect;
 
 const sentView = ({ id, mobile, role, createdAt }: Invitation): SentInvitation => ({
