@@ -121,13 +121,11 @@ test('after a restart it resumes from its own copies, and sends no file twice', 
   stop = runUploadQueue();
   await pass(100);
   expect(uploadFile.mock.calls.map(([file]) => file)).toEqual(
-    uploads.jobs
-      .slice(1, 3)
-      .map(({ id, name }) => ({
-        uri: `file:///documents/uploads/${id}`,
-        name,
-        mimeType: 'image/jpeg',
-      })),
+    uploads.jobs.slice(1, 3).map(({ id, name }) => ({
+      uri: `file:///documents/uploads/${id}`,
+      name,
+      mimeType: 'image/jpeg',
+    })),
   );
   expect(added.sort()).toEqual(['0', '1', '2', '3', '4']);
   expect(api.addGalleryItem.mock.lastCall[0].body.credit).toBe('Lens & Co');

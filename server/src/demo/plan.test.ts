@@ -17,7 +17,7 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])('a first start on day %i fills the city',
   expect(VENUES.length).toBeGreaterThanOrEqual(30);
   expect(count(/^event /)).toBeGreaterThanOrEqual(40);
   expect(count(/^(fresh )?post /)).toBeGreaterThanOrEqual(150);
-  expect(count(/^gallery /)).toBeGreaterThanOrEqual(6);
+  expect(count(/^gallery /)).toBeGreaterThanOrEqual(20);
 });
 
 test('the next day adds its own night and keeps the venues', () => {
