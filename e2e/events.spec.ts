@@ -145,8 +145,13 @@ test('a changed price is not paid unseen, and a lost payment reply is polled for
   await expect(button(page, 'Pay $21.00')).toBeEnabled();
   await organiser.api.updateEvent({
     params: { id: event.id },
-    body: { ticketTypes: [{ ...event.ticketTypes[0], priceMinor: 4000 }] },
+    body: { ticketTypes: [{ ...event.ticketTypes[0], priceMinor: 4000, capacity: 7 }] },
   });
+  // Coming back online refreshes the event: its stock follows, and its price waits for the buyer.
+  await page.context().setOffline(true);
+  await expect(button(page, 'Pay $21.00')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(page.getByText(/\b7 left/).filter({ visible: true })).toBeVisible();
   await button(page, 'Pay $21.00').click();
   await expect(text(page, 'The price has changed.')).toBeVisible();
 

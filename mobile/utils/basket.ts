@@ -23,3 +23,12 @@ export function basketLines(event: NightEvent, wished: Record<string, number>): 
     }))
     .filter((line) => line.quantity > 0);
 }
+
+/** The event with these prices, by ticket type, in place of its own. */
+export const atPrices = (event: NightEvent, prices: Map<string, number>): NightEvent => ({
+  ...event,
+  ticketTypes: event.ticketTypes.map((type) => ({
+    ...type,
+    priceMinor: prices.get(type.id) ?? type.priceMinor,
+  })),
+});

@@ -43,11 +43,11 @@ function firstWish(event: NightEvent): Record<string, number> {
   return only && !another ? { [only.id]: 1 } : {};
 }
 
-function Checkout({ event, onPlaced }: { event: NightEvent; onPlaced: (id: string) => void }) {
+function Checkout(props: { event: NightEvent; onPlaced: (id: string) => void }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const { checkout, event } = useCheckout(props.event, (order) => props.onPlaced(order.id));
   const [wished, setWished] = useState(() => firstWish(event));
-  const checkout = useCheckout(event.id, (order) => onPlaced(order.id));
 
   // While paying, the basket stays as it was sent, though the purchase itself lowers the stock.
   const busy = checkout.isPending;

@@ -1,8 +1,9 @@
-import { priceOrder, type Order, type OrderLine } from '@nightlife/contract';
+import { priceOrder, type NightEvent, type Order, type OrderLine } from '@nightlife/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { refreshEvent } from '@/hooks/events/useEvent';
 import { api, ApiError, newIdempotencyKey } from '@/services/api';
+import { atPrices } from '@/utils/basket';
 import { noteOrder, payFor } from './useOrder';
 
 /** The order came to another total than the one on screen, so nothing was paid. */
@@ -13,7 +14,12 @@ export interface Basket {
   currency: string;
 }
 
-export function useCheckout(eventId: string, onPlaced: (order: Order) => void) {
+export function useCheckout(event: NightEvent, onPlaced: (order: Order) => void) {
+  const eventId = event.id;
+  /** A refresh never changes a price under the buyer's thumb: only a refused payment does. */
+  const [quoted, setQuoted] = useState(
+    () => new Map(event.ticketTypes.map(({ id, priceMinor }) => [id, priceMinor])),
+  );
   /** An order that got no answer keeps its key, so that sending it again cannot order twice. */
   const unanswered = useRef(new Map<string, string>());
 
@@ -36,13 +42,16 @@ export function useCheckout(eventId: string, onPlaced: (order: Order) => void) {
     if (order.status !== 'pending') return order;
     const asShown =
       order.totalMinor === priceOrder(lines).totalMinor && order.currency === currency;
-    if (!asShown) throw new PriceChanged();
-    return payFor(order);
+    if (asShown) return payFor(order);
+    const charged = order.items.map((line) => [line.ticketTypeId, line.priceMinor] as const);
+    setQuoted(new Map([...quoted, ...charged]));
+    throw new PriceChanged();
   }
 
-  return useMutation({
+  const checkout = useMutation({
     mutationFn: checkOut,
     onSuccess: (order) => order && onPlaced(order),
     onError: () => void refreshEvent(eventId),
   });
+  return { checkout, event: atPrices(event, quoted) };
 }
