@@ -73,8 +73,13 @@ test('a lost reply never admits, and its retry is green, not amber', async ({ wo
   await expect(flood(page, 'Admitted')).toHaveCSS('background-color', GREEN);
   expect((await scanner.api.listScans({ params: { id: a.id } })).items).toHaveLength(1);
 
-  const noCamera = await world.open(scanner, `scanner/${a.id}`);
+  let codeReader;
+  const noCamera = await world.open(scanner, `scanner/${a.id}`, {
+    prepare: (phone) => void (codeReader = phone.waitForResponse(/\.wasm$/)),
+  });
   await expect(button(noCamera, 'Open Settings')).toBeVisible();
+  // Going offline halfway through this download would log errors that are not under test.
+  await (await codeReader).finished();
   await noCamera.context().setOffline(true);
   await expect(text(noCamera, 'No connection — cannot validate')).toBeVisible();
 });
