@@ -42,7 +42,6 @@ export const teamMemberSchema = z.object({
   role: teamRoleSchema,
   canRemove: z.boolean(),
 });
-export type TeamMember = z.infer<typeof teamMemberSchema>;
 
 export const teamSchema = z.object({
   host: hostSchema,

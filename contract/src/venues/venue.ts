@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { mediaSchema, moodSchema } from '../entities';
 import { idField, instantSchema } from '../fields';
+import { promoterSchema } from '../teams/promoter';
 import { hourExceptionsSchema, hoursSchema } from './hours';
 import { openingSchema } from './opening';
 
@@ -70,16 +71,7 @@ export type NextEvent = z.infer<typeof nextEventSchema>;
 export const followedVenueSchema = venueSchema.extend({ nextEvent: nextEventSchema });
 export type FollowedVenue = z.infer<typeof followedVenueSchema>;
 
-export const followedPromoterSchema = z.object({
-  id: idField,
-  name: z.string(),
-  bio: z.string(),
-  avatarUrl: z.string().nullable(),
-  followerCount: z.int(),
-  nextEvent: nextEventSchema,
-  viewer: z.object({ following: z.boolean() }),
-});
-export type FollowedPromoter = z.infer<typeof followedPromoterSchema>;
+export const followedPromoterSchema = promoterSchema.extend({ nextEvent: nextEventSchema });
 
 /** Seven nights, oldest week first; the last one ends with tonight. */
 export const venueWeekSchema = z.object({

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
@@ -72,11 +73,16 @@ test('the life of a server on the embedded store', async () => {
   server = await serve(settings);
   expect((await sam.api.getPost({ params: { id: post.id } })).text).toBe(post.text);
 
-  // A shutdown ends streams, and answers the request under way.
+  // A shutdown ends streams, drops idle connections first, and answers the request under way.
+  const { hostname, port } = new URL(server.url);
+  const [silent, keptAlive] = [1, 2].map(() => connect(Number(port), hostname).resume());
+  keptAlive.write('GET /health HTTP/1.1\r\nHost: localhost\r\n\r\n');
+  await once(keptAlive, 'data');
   const stream = await openStream(server, sam, SAN_FRANCISCO);
   const finish = await beginPost(server, sam);
   const exitCode = server.stop();
   await eventually(() => expect(stream.ended).toBe(true));
+  await eventually(() => expect([silent.closed, keptAlive.closed]).toEqual([true, true]));
   expect(await finish()).toMatchObject({ text: 'Last orders' });
   expect(await exitCode).toBe(0);
 

@@ -1,6 +1,17 @@
-import type { Page } from '@nightlife/contract';
-import type * as z from 'zod';
+import { idField, instantField, type Page } from '@nightlife/contract';
+import * as z from 'zod';
 import { invalidField } from './refusal';
+
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
+/** A position in a list that goes by time, then by id. */
+export const instantAndId = z.tuple([instantField, idField]);
+
+/** Where such a list starts when it runs from the latest. */
+export const BEFORE_THE_LATEST = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 export const encodeCursor = (position: unknown) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');

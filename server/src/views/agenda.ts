@@ -2,7 +2,7 @@ import { idField, instantField, type Page } from '@nightlife/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Context } from '../core/context';
-import { cutPage, decodeCursor } from '../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../core/cursor';
 import { selectRows } from '../core/database/statement';
 
 /** The first page's instant travels along, so an event that ends between pages shows once. */
@@ -12,7 +12,7 @@ const positionSchema = z.tuple([instantField, z.boolean(), z.int(), idField]);
 export async function agendaPage(
   { db, now }: Context,
   which: SQL,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageRequest,
 ): Promise<Page<string>> {
   const [asOf = now.toISOString(), ...last] = decodeCursor(cursor, positionSchema) ?? [];
   const [over, rank, id] = last;

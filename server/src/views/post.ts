@@ -1,6 +1,7 @@
 import type { Post } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import { isoInstant } from '../core/database/statement';
+import { eventPublic } from '../rules/visibility/events';
 import type { ViewerId } from '../rules/visibility/people';
 import { announcedItems, managesPost } from '../rules/visibility/posts';
 import { authorView, storedAuthor, type StoredAuthor } from './author';
@@ -33,7 +34,7 @@ export function postColumns(viewerId: ViewerId, post = 'posts') {
     (select json_build_object('id', _v.id, 'name', _v.name)
       from venues _v where _v.id = ${p}.venue_id and _v.listed) as venue,
     (select json_build_object('id', _e.id, 'title', _e.title)
-      from events _e where _e.id = ${p}.event_id and _e.status <> 'draft') as event,
+      from events _e where _e.id = ${p}.event_id and ${eventPublic('_e')}) as event,
     case when ${p}.announces_gallery then to_json(array(
       select ${storedMedia(sql`_g.media_id`)}::jsonb || jsonb_build_object('id', _g.id)
       ${announcedItems(viewerId, post)}

@@ -18,7 +18,7 @@ export const promoterColumns = (viewerId: string) => ({
   canManage: managesHost(viewerId, sql`promoters.id`),
 });
 
-type StoredPromoter = Pick<Promoter, 'id' | 'ownerId' | 'name' | 'bio' | 'followerCount'> &
+export type StoredPromoter = Pick<Promoter, 'id' | 'ownerId' | 'name' | 'bio' | 'followerCount'> &
   Promoter['viewer'] & { avatarKey: string | null };
 
 export const promoterView = (origin: string, stored: StoredPromoter): Promoter => ({

@@ -5,6 +5,7 @@ import { isoInstant, type Operand } from '../core/database/statement';
 import { notReported } from '../rules/visibility/people';
 import { mediaView, type StoredMedia } from './media';
 import { shareUrl } from './shareUrl';
+import { shortened } from './shortened';
 
 // The SQL here reads the venue as `v`.
 
@@ -30,10 +31,10 @@ export const goingTonight = (now: Operand<Date>) => sql`coalesce((
   select _n.going_count from venue_nights _n
   where _n.venue_id = v.id and _n.night = ${venueNight(now)}), 0)`;
 
-const SPECIAL_EXCERPT = sql.raw('200');
+const SPECIAL_EXCERPT = 200;
 
 const liveSpecial = ({ viewerId, now }: Asking) => sql`(
-  select json_build_object('postId', _p.id, 'text', left(_p.text, ${SPECIAL_EXCERPT}),
+  select json_build_object('postId', _p.id, 'text', _p.text,
     'endsAt', ${isoInstant(sql`_p.promo_ends_at`)})
   from posts _p
   where _p.author_id = v.id and _p.is_promotion and _p.promo_ends_at > ${now}
@@ -76,7 +77,10 @@ export function venueView({ origin, now }: Context, stored: StoredVenue): Venue 
     ratingCount: stored.ratingCount,
     followerCount: stored.followerCount,
     goingCount: stored.goingCount,
-    special: stored.special,
+    special: stored.special && {
+      ...stored.special,
+      text: shortened(stored.special.text, SPECIAL_EXCERPT),
+    },
     shareUrl: shareUrl(origin, 'venue', stored.id),
     viewer: { following: stored.following },
   };

@@ -88,3 +88,18 @@ test('a fault is logged without what the request or the query held', async () =>
   expect(log).toMatch(/select \$1.*22P02.*\/files\/:key/s);
   expect(log).not.toMatch(/Sam|home|example\.com|555.?0134|012345|unguessable|37\.77/);
 });
+
+test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])(
+  'a request labelled %s needs no body, and any body must be JSON',
+  async (type) => {
+    const { app } = await serverWith();
+    app.put('/state', () => 'set');
+    const statusOf = async (payload?, headers = {}) => {
+      const request = { url: '/state', payload, headers: { 'content-type': type, ...headers } };
+      return (await app.inject({ method: 'PUT', ...request })).statusCode;
+    };
+    expect(await statusOf()).toBe(200);
+    expect(await statusOf('', { 'content-length': '0' })).toBe(200);
+    expect(await statusOf('{}')).toBe(type === 'application/json' ? 200 : 415);
+  },
+);

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { limits } from '@nightlife/contract';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
 import { RequestLog } from './logging';
@@ -29,7 +29,7 @@ export async function createServer(
   });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   const headers = securityHeaders(settings);
   app.addHook('onRequest', (_, reply, done) => {
     reply.headers(headers);
@@ -45,8 +45,8 @@ export async function createServer(
   return app;
 }
 
-/** Many clients label a `PUT` or `DELETE` as JSON though it has no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many clients label a request that has no body: as JSON, or, like axios on Node, as a form. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
@@ -54,4 +54,8 @@ function acceptEmptyJson(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
   );
+  app.addContentTypeParser('*', ({ headers, is404 }, _, done) => {
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    done(hasBody && !is404 ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null);
+  });
 }

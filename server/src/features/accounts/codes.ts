@@ -1,12 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { limits } from '@nightlife/contract';
-import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { after, before, DAY, HOUR, MINUTE } from '../../core/clock';
 import { inTransaction, sign, type Context } from '../../core/context';
 import { oneTimeCodes } from '../../core/database/schema';
 import { lockKey, onlyRow } from '../../core/database/statement';
 import { Refusal, tooOften } from '../../core/refusal';
 import { FIXED_CODE } from '../../core/settings';
+import { withinWindow } from '../../rules/limitWindow';
 
 const LIFETIME = limits.codeMinutes * MINUTE;
 
@@ -31,7 +32,7 @@ async function requireSendsLeft({ db, now }: Context, sentTo: SQL, limit: number
   const [oldestCounted] = await db
     .select({ sentAt: oneTimeCodes.sentAt })
     .from(oneTimeCodes)
-    .where(and(sentTo, gt(oneTimeCodes.sentAt, before(now, HOUR))))
+    .where(and(sentTo, withinWindow(oneTimeCodes.sentAt, now, HOUR)))
     .orderBy(desc(oneTimeCodes.sentAt))
     .offset(limit - 1)
     .limit(1);

@@ -108,3 +108,12 @@ describe('a token', () => {
     expect(await refusalOf(absent.api.getMe())).toMatchObject({ status: 401 });
   });
 });
+
+test("codes from a night that the stand-in's clock has gone back from do not count", async () => {
+  const body = { mobile: nextMobile() };
+  for (let sent = 0; sent < 5; sent += 1) await visitor.requestCode({ body });
+  await server.advanceClock(-5);
+  expect((await refusalOf(visitor.requestCode({ body }))).code).toBe('too_many_codes');
+  await server.advanceClock(-DAY);
+  expect((await signUp(server, body)).mobile).toBe(body.mobile);
+});

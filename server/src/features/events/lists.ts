@@ -1,7 +1,5 @@
 import {
   chordOfArc,
-  idField,
-  instantField,
   nightBounds,
   nightOf,
   spacePoint,
@@ -12,9 +10,8 @@ import {
   type Received,
 } from '@nightlife/contract';
 import { and, or, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, instantAndId } from '../../core/cursor';
 import { isoInstant, selectRows } from '../../core/database/statement';
 import { areaOf } from '../../core/geo';
 import { hostsOf } from '../../rules/permissions';
@@ -25,8 +22,6 @@ import { readEvents } from '../../views/event';
 type Query<Name extends 'listEvents' | 'listSavedEvents' | 'listManagedEvents'> = Received<
   Endpoints[Name]
 >['query'];
-
-const positionSchema = z.tuple([instantField, idField]);
 
 const withEvents = async (ctx: ViewerContext, page: Page<string>) => ({
   ...page,
@@ -78,7 +73,7 @@ async function timeFilter(ctx: ViewerContext, when: string | undefined, venuesIn
 export async function listEvents(ctx: ViewerContext, query: Query<'listEvents'>) {
   const { mood, venueId, promoterId, when, cursor, limit } = query;
   const area = areaOf(query);
-  const last = decodeCursor(cursor, positionSchema);
+  const last = decodeCursor(cursor, instantAndId);
   const venuesInPlay = sql`${and(
     sql`listed`,
     area ? venueWithin(area) : undefined,

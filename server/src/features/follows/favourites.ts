@@ -1,17 +1,17 @@
-import {
-  idField,
-  instantField,
-  type FollowedPromoter,
-  type HostType,
-  type NextEvent,
-  type pageQuery,
-} from '@nightlife/contract';
+import type { HostType, NextEvent } from '@nightlife/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import {
+  cutPage,
+  decodeCursor,
+  BEFORE_THE_LATEST,
+  instantAndId,
+  type PageRequest,
+} from '../../core/cursor';
 import { isoInstant, statement } from '../../core/database/statement';
-import { fileKeyOf, thumbUrl } from '../../views/media';
+import { managesHost } from '../../rules/permissions';
+import { fileKeyOf } from '../../views/media';
+import { promoterView, type StoredPromoter } from '../../views/promoter';
 import { venueColumns, venueView, type Asking, type StoredVenue } from '../../views/venue';
 
 interface PageParams {
@@ -23,9 +23,6 @@ interface PageParams {
 }
 
 type Followed<Row> = Row & { id: string; followedAt: string; nextEvent: NextEvent };
-
-const positionSchema = z.tuple([instantField, idField]);
-const START = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 /** Lists what the viewer follows of one kind. `columns` reads the venue or promoter as `v`. */
 function followedList<Row, Item>(
@@ -47,8 +44,8 @@ function followedList<Row, Item>(
         and (f.created_at, f.target_id) < (${beforeAt}::timestamptz, ${beforeId}::uuid)
       order by f.created_at desc, f.target_id desc limit ${count}`,
   );
-  return async (ctx: ViewerContext, { cursor, limit }: z.output<typeof pageQuery>) => {
-    const [beforeAt, beforeId] = decodeCursor(cursor, positionSchema) ?? START;
+  return async (ctx: ViewerContext, { cursor, limit }: PageRequest) => {
+    const [beforeAt, beforeId] = decodeCursor(cursor, instantAndId) ?? BEFORE_THE_LATEST;
     const asking = { viewerId: ctx.viewer.id, now: ctx.now };
     const rows = await select(ctx.db, { ...asking, beforeAt, beforeId, count: limit + 1 });
     return cutPage(rows, limit, {
@@ -64,21 +61,13 @@ export const listFollowedVenues = followedList(
   (ctx, row: Followed<StoredVenue>) => ({ ...venueView(ctx, row), nextEvent: row.nextEvent }),
 );
 
-type StoredPromoter = Pick<FollowedPromoter, 'name' | 'bio' | 'followerCount'> & {
-  avatarKey: string | null;
-};
-
 export const listFollowedPromoters = followedList(
   'promoter',
-  () => sql`v.id, v.name, v.bio, v.follower_count as "followerCount",
-    ${fileKeyOf(sql`v.avatar_id`)} as "avatarKey"`,
-  ({ origin }, row: Followed<StoredPromoter>): FollowedPromoter => ({
-    id: row.id,
-    name: row.name,
-    bio: row.bio,
-    avatarUrl: thumbUrl(origin, row.avatarKey),
-    followerCount: row.followerCount,
+  ({ viewerId }) => sql`v.id, v.owner_id as "ownerId", v.name, v.bio,
+    v.follower_count as "followerCount", ${fileKeyOf(sql`v.avatar_id`)} as "avatarKey",
+    true as following, ${managesHost(viewerId, sql`v.id`)} as "canManage"`,
+  ({ origin }, row: Followed<StoredPromoter>) => ({
+    ...promoterView(origin, row),
     nextEvent: row.nextEvent,
-    viewer: { following: true },
   }),
 );

@@ -67,3 +67,13 @@ test('a favourite names the event that is on or next, never a draft or a cancell
   await server.advanceClock(5 * HOUR);
   expect(await next()).toEqual([null, null]);
 });
+
+test('a favourite promoter has all that its profile has', async () => {
+  const fan = await signUp(server);
+  const params = { id: (await createPromoter(organiser)).id };
+  for (const { api } of [fan, organiser]) {
+    await api.followPromoter({ params });
+    const { items } = await api.listFollowedPromoters();
+    expect(items).toEqual([{ ...(await api.getPromoter({ params })), nextEvent: null }]);
+  }
+});

@@ -3,6 +3,7 @@ import type { ViewerContext } from '../../core/context';
 import { isoInstant, statement } from '../../core/database/statement';
 import { found, notAllowed, Refusal } from '../../core/refusal';
 import { isOnEventTeam, managesEvent } from '../../rules/permissions';
+import { eventHosts } from '../../rules/visibility/events';
 import { galleryVisible } from '../../rules/visibility/gallery';
 
 /** The event behind a gallery, and where the viewer stands with it. */
@@ -17,15 +18,12 @@ export interface GalleryAccess {
   manages: boolean;
 }
 
-/** For a query that calls the event `e`. */
-export const eventHosts = { venueId: sql`e.venue_id`, promoterId: sql`e.promoter_id` };
-
 const selectAccess = statement<{ eventId: string; viewerId: string }, GalleryAccess>(
   ({ eventId, viewerId }) => sql`
     select e.id as "eventId", e.title, v.name as "venueName", v.time_zone as "timeZone",
       ${isoInstant(sql`e.starts_at`)} as "startsAt", e.status = 'cancelled' as cancelled,
-      ${isOnEventTeam(viewerId, eventHosts)} as "onTeam",
-      ${managesEvent(viewerId, eventHosts)} as manages
+      ${isOnEventTeam(viewerId, eventHosts('e'))} as "onTeam",
+      ${managesEvent(viewerId, eventHosts('e'))} as manages
     from events e join venues v on v.id = e.venue_id
     where e.id = ${eventId} and ${galleryVisible(sql`e.id`)}`,
 );

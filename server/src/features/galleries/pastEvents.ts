@@ -1,6 +1,4 @@
 import {
-  idField,
-  instantField,
   NIGHT_STARTS_AT_HOUR,
   type endpoints,
   type HostType,
@@ -9,9 +7,8 @@ import {
   type Received,
 } from '@nightlife/contract';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, BEFORE_THE_LATEST, instantAndId } from '../../core/cursor';
 import { statement } from '../../core/database/statement';
 import { eventEnded } from '../../rules/visibility/events';
 import { notHidden } from '../../rules/visibility/gallery';
@@ -97,9 +94,6 @@ const selectHosted = (type: HostType) =>
   );
 const selectByHost = { venue: selectHosted('venue'), promoter: selectHosted('promoter') };
 
-const positionShape = z.tuple([instantField, idField]);
-const FROM_THE_TOP = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
-
 type PageQuery = Received<typeof endpoints.listPastEvents>['query'];
 
 async function readPage(
@@ -107,7 +101,7 @@ async function readPage(
   select: typeof selectOwn,
   { cursor, limit, ...filter }: PageQuery & Pick<Params, 'hostId' | 'withMedia'>,
 ): Promise<Page<PastEvent>> {
-  const [beforeAt, beforeId] = decodeCursor(cursor, positionShape) ?? FROM_THE_TOP;
+  const [beforeAt, beforeId] = decodeCursor(cursor, instantAndId) ?? BEFORE_THE_LATEST;
   const { db, viewer, now, origin } = ctx;
   const rows = await select(db, {
     ...filter,

@@ -15,8 +15,8 @@ import { isoInstant, selectRows } from '../../core/database/statement';
 import type { OperatorCommand } from '../../core/feature';
 import { notAllowed, notFound } from '../../core/refusal';
 import { managesEvent } from '../../rules/permissions';
+import { eventHosts } from '../../rules/visibility/events';
 import { notHidden } from '../../rules/visibility/gallery';
-import { eventHosts } from './access';
 import { findItem, itemColumns, itemView, positionShape, type ItemRow } from './items';
 
 /** A person asks once for each item: asking again after a refusal tells nobody. */
@@ -51,7 +51,7 @@ export async function listRemovalRequests(
       select ${itemColumns(viewer.id)}, e.title as "eventTitle", open.requests as "requestCount",
         to_json(open.notes[:${NOTES_SHOWN}]) as notes, ${isoInstant(sql`since`)} as "requestedAt"
       from open join gallery_items i on i.id = open.item_id join events e on e.id = i.event_id
-      where ${managesEvent(viewer.id, eventHosts)} and ${notHidden(viewer.id, sql`i.id`)}
+      where ${managesEvent(viewer.id, eventHosts('e'))} and ${notHidden(viewer.id, sql`i.id`)}
         and (since, i.seq) > (${afterAt}::timestamptz, ${afterSeq}::bigint)
       order by since, i.seq limit ${query.limit + 1}`,
   );

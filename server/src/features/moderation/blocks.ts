@@ -1,8 +1,7 @@
-import { idField, instantField, type Author, type Page } from '@nightlife/contract';
+import type { Author, Page } from '@nightlife/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import * as z from 'zod';
 import { inTransaction, type ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, instantAndId, type PageRequest } from '../../core/cursor';
 import { blocks } from '../../core/database/schema';
 import { holds } from '../../core/database/statement';
 import { invalidField, notFound } from '../../core/refusal';
@@ -28,13 +27,11 @@ export async function unblockUser({ db, viewer }: ViewerContext, blockedId: stri
     .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)));
 }
 
-const positionSchema = z.tuple([instantField, idField]);
-
 export async function listBlockedPeople(
   { db, viewer, origin }: ViewerContext,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageRequest,
 ): Promise<Page<Author>> {
-  const last = decodeCursor(cursor, positionSchema);
+  const last = decodeCursor(cursor, instantAndId);
   const rows = await db
     .select({ createdAt: blocks.createdAt, person: storedAuthor('user', sql`blocks.blocked_id`) })
     .from(blocks)

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { storedAuthor } from '../../views/author';
+import { shortened } from '../../views/shortened';
 
 const SUBJECT_LENGTH = 120;
 
@@ -13,9 +13,4 @@ export const contentColumns = {
     (select _e.title from events _e where _e.id = announcements.event_id), '')`,
 };
 
-/** One line, cut between characters as a reader counts them. */
-export function excerpt(text: string): string {
-  const characters = [...splitGraphemes(text.replace(/\s+/g, ' '))];
-  const start = characters.slice(0, SUBJECT_LENGTH).join('');
-  return characters.length > SUBJECT_LENGTH ? `${start.trimEnd()}…` : start;
-}
+export const excerpt = (text: string) => shortened(text.replace(/\s+/g, ' '), SUBJECT_LENGTH);

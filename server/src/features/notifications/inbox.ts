@@ -2,7 +2,7 @@ import type { Notification } from '@nightlife/contract';
 import { and, desc, eq, lt, lte, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { inTransaction, type ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../../core/cursor';
 import { announcements, notifications, pushDevices } from '../../core/database/schema';
 import { lockKey } from '../../core/database/statement';
 import { announcementVisible } from '../../rules/visibility/notifications';
@@ -15,7 +15,7 @@ const MOST_COUNTED = 100;
 
 export async function listNotifications(
   { db, now, origin, viewer }: ViewerContext,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageRequest,
 ) {
   const last = decodeCursor(cursor, z.int().positive());
   const joined = eq(announcements.seq, notifications.seq);

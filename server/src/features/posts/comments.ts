@@ -2,14 +2,14 @@ import type { NewComment, Page, PostComment } from '@nightlife/contract';
 import { eq, or, sql, type Placeholder } from 'drizzle-orm';
 import * as z from 'zod';
 import { emit, inTransaction, type Context, type ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../../core/cursor';
 import { comments, posts } from '../../core/database/schema';
 import { isoInstant, onlyRow, statement } from '../../core/database/statement';
 import { found, notAllowed, Refusal } from '../../core/refusal';
 import { commentVisible, managesPost, postVisible } from '../../rules/visibility/posts';
 import { authorView, storedAuthor, type StoredAuthor } from '../../views/author';
 import { keepPace } from './pace';
-import { readerOf, readPost, type PageRequest, type Reader } from './reading';
+import { readerOf, readPost, type Reader } from './reading';
 import { requireVoice } from './voice';
 
 type StoredComment = Omit<PostComment, 'author' | 'userId' | 'viewer'> &

@@ -1,10 +1,11 @@
 import { limits } from '@nightlife/contract';
-import { and, desc, eq, gt, lt, lte } from 'drizzle-orm';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import { before, HOUR, MINUTE } from '../../core/clock';
 import type { Context, ViewerContext } from '../../core/context';
 import { recentWrites } from '../../core/database/schema';
 import { lockKey } from '../../core/database/statement';
 import { tooOften } from '../../core/refusal';
+import { withinWindow } from '../../rules/limitWindow';
 
 const PACES = {
   post: { limit: limits.postsPerHour, window: HOUR, code: 'too_many_posts', per: 'an hour' },
@@ -28,8 +29,7 @@ export async function keepPace({ db, now, viewer }: ViewerContext, kind: keyof t
       and(
         eq(recentWrites.userId, viewer.id),
         eq(recentWrites.kind, kind),
-        gt(recentWrites.writtenAt, windowStart),
-        lte(recentWrites.writtenAt, now),
+        withinWindow(recentWrites.writtenAt, now, window),
       ),
     )
     .orderBy(desc(recentWrites.writtenAt))

@@ -4,6 +4,7 @@ import type { Context } from '../../core/context';
 import { events, posts, venues } from '../../core/database/schema';
 import { areaOf } from '../../core/geo';
 import { found, invalidField } from '../../core/refusal';
+import { eventPublic } from '../../rules/visibility/events';
 import { cellOf } from './cells';
 import type { Voice } from './voice';
 
@@ -28,7 +29,7 @@ async function venueOfTaggedEvent({ db }: Context, eventId: string): Promise<str
   const [event] = await db
     .select({ venueId: events.venueId })
     .from(events)
-    .where(and(eq(events.id, eventId), ne(events.status, 'draft')));
+    .where(and(eq(events.id, eventId), eventPublic()));
   if (!event) throw invalidField('eventId', 'invalid', 'Tag a published event.');
   return event.venueId;
 }

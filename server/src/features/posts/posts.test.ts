@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { signUp, signUpOrganiser } from '../../../test/builders/accounts';
-import { createEvent } from '../../../test/builders/events';
+import { cancelEvent, createEvent, editEvent } from '../../../test/builders/events';
 import {
   addComment,
   asVenue,
@@ -215,4 +215,36 @@ test('a gallery is announced once, with nothing that the reader has hidden', asy
   await deletePost(owner, post);
   await emit(server.context(), 'galleryOpened', { eventId: event.id });
   expect(await feedOf(owner, here)).toEqual([]);
+});
+
+test('a draft stays out of posts, also once it is cancelled', async () => {
+  const { owner, ann, venue } = await aTown();
+  const event = await createEvent(owner, { venueId: venue.id });
+  const post = await createPost(ann, { eventId: event.id });
+  await editEvent(owner, event, { status: 'draft', title: 'Not announced yet' });
+  await cancelEvent(owner, event);
+  expect((await seePost(ann, post)).event).toBeNull();
+  expect(await problemsOf(createPost(ann, { eventId: event.id }))).toEqual({ eventId: 'invalid' });
+});
+
+test('a comment that began before those that overtook it still meets the limit', async () => {
+  const ann = await signUp(server);
+  const post = await createPost(ann);
+  await Promise.all(Array.from({ length: 30 }, () => addComment(ann, post)));
+  await server.advanceClock(-5);
+  expect((await refusalOf(addComment(ann, post))).code).toBe('too_many_comments');
+});
+
+test('the bars of a venue that does not exist are not found', async () => {
+  const ann = await signUp(server);
+  const listing = ann.api.listBarredPeople({ params: { hostId: crypto.randomUUID() } });
+  expect((await refusalOf(listing)).status).toBe(404);
+});
+
+test("a venue's Special is shortened between characters", async () => {
+  const { owner, venue } = await aTown();
+  const special = { ...asVenue(venue), isPromotion: true, promoEndsAt: inHours(1) };
+  await createPost(owner, { ...special, text: FAMILY.repeat(201) });
+  const shown = await owner.api.getVenue({ params: { id: venue.id } });
+  expect(shown.special.text).toBe(`${FAMILY.repeat(200)}…`);
 });

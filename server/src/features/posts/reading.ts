@@ -1,7 +1,7 @@
 import type { AuthorType, Page, Person, Post } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import type { ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../../core/cursor';
 import { holds, isoInstant, statement } from '../../core/database/statement';
 import { found, notFound, Refusal } from '../../core/refusal';
 import { personVisible } from '../../rules/visibility/people';
@@ -21,11 +21,6 @@ import {
 export interface Reader {
   viewerId: string;
   now: Date;
-}
-
-export interface PageRequest {
-  cursor?: string;
-  limit: number;
 }
 
 export const readerOf = ({ viewer, now }: ViewerContext): Reader => ({ viewerId: viewer.id, now });

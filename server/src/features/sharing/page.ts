@@ -1,4 +1,5 @@
 import type { Author } from '@nightlife/contract';
+import { shortened } from '../../views/shortened';
 import { html } from './html';
 import { pageStyle } from './pageStyle';
 import type { Preview } from './previews';
@@ -15,14 +16,6 @@ const SUMMARY_LENGTH = 200;
 const TEXT_LENGTH = 1000;
 
 const graphemes = new Intl.Segmenter();
-
-function shortened(text: string, length: number): string {
-  let count = 0;
-  for (const { index } of graphemes.segment(text)) {
-    if (count++ === length) return `${text.slice(0, index).trimEnd()}…`;
-  }
-  return text;
-}
 
 function openGraph(
   { title, badge, facts = [], text, pictures, author, isPost }: Preview,

@@ -2,7 +2,7 @@ import type { Scan, Verdict } from '@nightlife/contract';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { inTransaction, type Context, type ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../../core/cursor';
 import { scanLogs, tickets } from '../../core/database/schema';
 import { holds, onlyRow, selectRows } from '../../core/database/statement';
 import { notAllowed } from '../../core/refusal';
@@ -73,7 +73,7 @@ export async function scanTicket(
 export async function listScans(
   ctx: ViewerContext,
   eventId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageRequest,
 ) {
   if (!(await scansFor(ctx, eventId))) await requireEventManager(ctx, eventId);
   const last = decodeCursor(cursor, z.int());

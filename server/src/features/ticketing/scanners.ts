@@ -1,10 +1,12 @@
 import { maskMobile, ticketingLimits, type Scanner } from '@nightlife/contract';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { inTransaction, type Context, type ViewerContext } from '../../core/context';
+import { type PageRequest } from '../../core/cursor';
 import { scannerAssignments as assignments } from '../../core/database/schema';
 import { lockKey, onlyRow, selectRows } from '../../core/database/statement';
 import { Refusal } from '../../core/refusal';
 import { requireEventManager } from '../../rules/eventAccess';
+import { eventPublic } from '../../rules/visibility/events';
 import { agendaPage } from '../../views/agenda';
 import { eventBriefView, storedEventBrief, type StoredEventBrief } from '../../views/event';
 
@@ -63,11 +65,8 @@ export async function claimAssignments(
     .where(and(eq(assignments.mobile, mobile), isNull(assignments.userId)));
 }
 
-export async function listScannerEvents(
-  ctx: ViewerContext,
-  query: { cursor?: string; limit: number },
-) {
-  const assigned = sql`status <> 'draft' and published_at is not null
+export async function listScannerEvents(ctx: ViewerContext, query: PageRequest) {
+  const assigned = sql`${eventPublic()}
     and id in (select event_id from scanner_assignments where user_id = ${ctx.viewer.id})`;
   const page = await agendaPage(ctx, assigned, query);
   const rows = await selectRows<{ event: StoredEventBrief }>(

@@ -10,17 +10,12 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import * as z from 'zod';
 import type { ViewerContext } from '../../core/context';
-import { cutPage, decodeCursor } from '../../core/cursor';
+import { cutPage, decodeCursor, type PageRequest } from '../../core/cursor';
 import { events, orders, receipts, tickets } from '../../core/database/schema';
 import { isoInstant, selectRows, statement } from '../../core/database/statement';
 import { found } from '../../core/refusal';
 import { eventBriefView, storedEventBrief, type StoredEventBrief } from '../../views/event';
 import { ticketCode } from './ticketCode';
-
-interface Paging {
-  cursor?: string;
-  limit: number;
-}
 
 type StoredTicket = Omit<Ticket, 'code' | 'event'>;
 type StoredOrder = Omit<Order, 'event' | 'tickets'> & { event: StoredEventBrief };
@@ -64,7 +59,7 @@ export async function readOrder(ctx: ViewerContext, id: string): Promise<Order> 
   };
 }
 
-export async function listTickets(ctx: ViewerContext, { cursor, limit }: Paging) {
+export async function listTickets(ctx: ViewerContext, { cursor, limit }: PageRequest) {
   const last = decodeCursor(cursor, z.tuple([instantField, idField, z.int()]));
   const pastCursor =
     last &&
@@ -87,7 +82,7 @@ const storedReceipt = sql<Omit<Receipt, 'event'> & { event: StoredEventBrief }>`
   'id', receipts.id, 'orderId', orders.id, 'lineItems', lines,
   'issuedAt', ${isoInstant(sql`issued_at`)}, ${chargeFields})`;
 
-export async function listReceipts(ctx: ViewerContext, { cursor, limit }: Paging) {
+export async function listReceipts(ctx: ViewerContext, { cursor, limit }: PageRequest) {
   const last = decodeCursor(cursor, z.int());
   const rows = await ctx.db
     .select({ seq: receipts.seq, receipt: storedReceipt })

@@ -10,12 +10,13 @@ export const eventHosts = (event = 'events') => ({
   promoterId: sql.raw(`${event}.promoter_id`),
 });
 
-/** Can be opened. A draft is its team's alone, also once it has been cancelled. */
-export const eventVisible = (viewerId: ViewerId, event = 'events') => {
-  const e = sql.raw(event);
-  return sql`((${e}.status <> 'draft' and ${e}.published_at is not null)
-    or ${isOnEventTeam(viewerId, eventHosts(event))})`;
-};
+/** Anyone may know of it. A draft is its team's alone, also once it has been cancelled. */
+export const eventPublic = (event = 'events') =>
+  sql`(${sql.raw(event)}.status <> 'draft' and ${sql.raw(event)}.published_at is not null)`;
+
+/** Can be opened. */
+export const eventVisible = (viewerId: ViewerId, event = 'events') =>
+  sql`(${eventPublic(event)} or ${isOnEventTeam(viewerId, eventHosts(event))})`;
 
 /** Published, and at or past its start. It may have ended. */
 export const eventStarted = (now: Operand<Date>, event = 'events') =>

@@ -2,11 +2,12 @@ import { REMOVAL_ANSWER_HOURS } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import { before, HOUR } from '../../core/clock';
 import type { Operand } from '../../core/database/statement';
+import { eventPublic } from './events';
 import { notReported, type ViewerId } from './people';
 
 /** Anyone may open the gallery of an event that is public, so a draft has none even for its team. */
 export const galleryVisible = (eventId: Operand<string>) => sql`exists (select from events _ge
-  where _ge.id = ${eventId} and _ge.status <> 'draft' and _ge.published_at is not null)`;
+  where _ge.id = ${eventId} and ${eventPublic('_ge')})`;
 
 /**
  * The viewer has neither hidden nor reported this item. A gallery belongs to its event, so what
