@@ -5,7 +5,7 @@ import { addPhoto, addVideo, hide } from '../../../test/builders/galleries';
 import { approvePromoter, createPromoter } from '../../../test/builders/teams';
 import { createVenue } from '../../../test/builders/venues';
 import { setGalleryScene } from '../../../test/galleryScene';
-import { START, startTestServer } from '../../../test/testServer';
+import { refusalOf, START, startTestServer } from '../../../test/testServer';
 
 const server = await startTestServer();
 const { manager, guest, pastEvent } = await setGalleryScene(server);
@@ -105,4 +105,11 @@ test("a host's list has covers and counts, and can leave out what shows nothing"
   expect(ids(await guest.api.listPromoterPastEvents({ params: { id: promoter.id } }))).toEqual([
     promoted.id,
   ]);
+});
+
+test('the past events of a venue or promoter that does not exist are not found', async () => {
+  const params = { id: guest.id };
+  for (const list of [guest.api.listVenuePastEvents, guest.api.listPromoterPastEvents]) {
+    expect(await refusalOf(list({ params }))).toMatchObject({ status: 404 });
+  }
 });

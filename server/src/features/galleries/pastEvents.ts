@@ -12,6 +12,7 @@ import { cutPage, decodeCursor, BEFORE_THE_LATEST, instantAndId } from '../../co
 import { statement } from '../../core/database/statement';
 import { eventEnded } from '../../rules/visibility/events';
 import { notHidden } from '../../rules/visibility/gallery';
+import { requireHost } from '../../rules/visibility/venues';
 import { eventView, storedEvent, type StoredEvent } from '../../views/event';
 import {
   galleryCounts,
@@ -125,8 +126,11 @@ async function readPage(
 export const listOwnPastEvents = (ctx: ViewerContext, query: PageQuery) =>
   readPage(ctx, selectOwn, query);
 
-export const listHostPastEvents = (
+export async function listHostPastEvents(
   ctx: ViewerContext,
   type: HostType,
   { params, query }: Received<typeof endpoints.listVenuePastEvents>,
-) => readPage(ctx, selectByHost[type], { ...query, hostId: params.id });
+) {
+  await requireHost(ctx, type, params.id);
+  return readPage(ctx, selectByHost[type], { ...query, hostId: params.id });
+}

@@ -18,7 +18,7 @@ const selectPromoters = ({ db, viewer }: ViewerContext) =>
   db.select(promoterColumns(viewer.id)).from(promoters);
 
 export async function readPromoter(ctx: ViewerContext, id: string) {
-  const [stored] = await selectPromoters(ctx).where(eq(promoters.id, id));
+  const [stored] = await selectPromoters(ctx).where(and(eq(promoters.id, id), promoters.listed));
   return promoterView(ctx.origin, found(stored, 'promoter'));
 }
 

@@ -1,3 +1,4 @@
+import type { HostType } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { selectRows, type Operand } from '../../core/database/statement';
@@ -13,4 +14,10 @@ export async function requireVenue({ db }: Context, venueId: string) {
     sql`select time_zone as "timeZone" from venues where id = ${venueId} and listed`,
   );
   return found(venue, 'venue');
+}
+
+export async function requireHost({ db }: Context, type: HostType, hostId: string) {
+  const table = sql.raw(type === 'venue' ? 'venues' : 'promoters');
+  const [host] = await selectRows(db, sql`select id from ${table} where id = ${hostId} and listed`);
+  found(host, type);
 }
