@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/params';
 import { UploadPanel } from '@/components/gallery/UploadPanel';
 import { UploadRow } from '@/components/gallery/UploadRow';
-import { Button, EmptyState, Pending, Screen, TextField } from '@/components/ui';
+import { Button, EmptyState, ListCell, Pending, Screen, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useGalleryOutline } from '@/hooks/gallery/useGallery';
 import { usePickUploads, useUploadTally } from '@/hooks/gallery/useUploads';
@@ -67,6 +67,7 @@ export default function GalleryUploadScreen({ route, navigation }: ScreenProps<'
       <FlashList
         data={jobs}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <UploadRow job={item} />}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, type ScrollHandler } from '@/components/ui';
+import { Button, ListCell, type ScrollHandler } from '@/components/ui';
 import { shadows, sizes, spacing } from '@/constants/theme';
 import { loadStretch, useGalleryItems, type GalleryView } from '@/hooks/gallery/useGallery';
 import type { Selected } from '@/hooks/gallery/useSelection';
@@ -117,6 +117,7 @@ export function GalleryGrid(props: Props) {
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

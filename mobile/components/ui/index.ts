@@ -25,6 +25,7 @@ export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { BottomBar } from './layout/BottomBar';
 export { DetailHeader, DetailScreen, type ScrollHandler } from './layout/DetailScreen';
+export { ListCell } from './layout/ListCell';
 export { PagedList } from './layout/PagedList';
 export { Screen, ScreenScroll } from './layout/Screen';
 export { TopBar } from './layout/TopBar';
