@@ -21,7 +21,7 @@ export function formatDistance(km: number): string {
     return i18n.t('venues.distance.metres', { value: Math.max(50, Math.round(km * 20) * 50) });
   }
   const units = Math.max(0.1, km / distanceUnitKm);
-  const value = oneDecimal.format(units < 10 ? units : Math.round(units));
+  const value = oneDecimal.format(units < 5 ? units : Math.round(units));
   return i18n.t(inMiles ? 'venues.distance.miles' : 'venues.distance.kilometres', { value });
 }
 
