@@ -26,7 +26,7 @@ export function NotificationRow({ notification, onPress }: Props) {
           <Text variant="name" numberOfLines={1} align="left" style={styles.name}>
             {from.name}
           </Text>
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" style={styles.time}>
             {formatAgo(createdAt, now)}
           </Text>
         </View>
@@ -53,5 +53,6 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   badge: { position: 'absolute', top: -spacing.sm, right: spacing.gutter },
 }));

@@ -30,6 +30,8 @@ export function Picture(props: PictureProps) {
         alt={alt}
         decoding="async"
         draggable={false}
+        // The plain colour looks better than a browser's broken-image mark, as for a picked HEIC.
+        onError={({ currentTarget }) => (currentTarget.style.opacity = '0')}
         style={{
           ...fill,
           color: colors.clear,
